@@ -1,0 +1,26 @@
+import { useEffect, useImperativeHandle } from 'react';
+import { View } from 'react-native';
+
+import type { CameraProps } from '../../src/types/services';
+
+/** The component reports ready on mount. Its switches are properties: `CameraView.failCapture = true`. */
+export function createFakeCameraView() {
+  const switches = { photoUri: 'file:///cache/camera.jpg', failStart: false, failCapture: false };
+
+  async function takePhoto(): Promise<string> {
+    if (camera.failCapture) throw new Error('takePhoto failed because failCapture is true.');
+    return camera.photoUri;
+  }
+
+  function FakeCameraView({ ref, onReady, onError }: CameraProps) {
+    useImperativeHandle(ref, () => ({ takePhoto }));
+    useEffect(() => {
+      if (camera.failStart) onError();
+      else onReady();
+    }, [onReady, onError]);
+    return <View testID="camera" />;
+  }
+
+  const camera: typeof FakeCameraView & typeof switches = Object.assign(FakeCameraView, switches);
+  return camera;
+}
