@@ -1,0 +1,199 @@
+import type { Checkpoint, SavedTrip } from '../types/records';
+import type { InstructionKind, RidePhase } from '../types/ride';
+import type { InstructionText, RideWarning } from '../types/rideControllers';
+import type { AlertSignal } from '../types/services';
+import { formatCount } from '../utils/formatCount';
+import type { gradients } from './theme';
+
+type InstructionContext = {
+  trip: SavedTrip;
+  phase: RidePhase;
+  stopsLeft: number;
+  nextStopName: string | null;
+  checkpoint: Checkpoint | null;
+  /** The number and the words on the sign of the bus to wait for. */
+  busNumber: string;
+  busDestination: string;
+  minutesLeft: number | null;
+};
+
+type Instruction = {
+  /** An Ionicons name. */
+  icon: string;
+  gradient: keyof typeof gradients;
+  signal: AlertSignal;
+  getText(context: InstructionContext): InstructionText;
+};
+
+/** Speech is the title, the detail and then `spokenExtras`, each line as a sentence. */
+function createText(title: string, detail: string, ...spokenExtras: string[]): InstructionText {
+  const speech = [title, ...detail.split('\n'), ...spokenExtras]
+    .filter((line) => line !== '')
+    .map((line) => (/[.!?…]$/.test(line) ? line : `${line}.`))
+    .join(' ');
+  return { title, detail, speech };
+}
+
+function describeBoardStop({ trip }: InstructionContext): string {
+  return `${trip.boardStop.name}\nStop ${trip.boardStop.code}`;
+}
+
+function describeSign({ busNumber, busDestination }: InstructionContext): string {
+  return `The sign says ${busNumber} ${busDestination}`.trim();
+}
+
+function describeCountdown({ minutesLeft }: InstructionContext): string {
+  // Past an hour, a count of minutes is hard to take in by ear.
+  return minutesLeft && minutesLeft <= 60 ? `It is due in ${formatCount(minutesLeft, 'minute')}` : '';
+}
+
+export function formatStopsLeft(stopsLeft: number): string {
+  return `${formatCount(stopsLeft, 'stop')} left`;
+}
+
+function describeSafeAction(context: InstructionContext): string {
+  switch (context.phase) {
+    case 'walkingToStop':
+      return `Go to your stop:\n${context.trip.boardStop.name}`;
+    case 'waiting':
+      return `Wait at your stop for bus ${context.busNumber}.`;
+    default:
+      return `Stay on the bus.\nAsk the driver for ${context.trip.alightStop.name}.`;
+  }
+}
+
+export const INSTRUCTIONS = {
+  goToStop: {
+    icon: 'footsteps',
+    gradient: 'blue',
+    signal: 'step',
+    getText: (context) => createText('Go to stop', describeBoardStop(context)),
+  },
+  waitForBus: {
+    icon: 'time',
+    gradient: 'blue',
+    signal: 'step',
+    getText: (context) =>
+      createText(
+        `Wait for bus ${context.busNumber}`,
+        describeBoardStop(context),
+        describeSign(context),
+        describeCountdown(context),
+      ),
+  },
+  getOnBus: {
+    icon: 'bus',
+    gradient: 'blue',
+    signal: 'step',
+    getText: (context) => ({
+      title: `Get on bus ${context.busNumber}`,
+      detail: 'when you see this sign',
+      speech: `Get on bus ${context.busNumber} when you see it. ${describeSign(context)}.`,
+    }),
+  },
+  busLate: {
+    icon: 'hourglass',
+    gradient: 'blue',
+    signal: 'step',
+    getText: (context) =>
+      createText('Your bus may be late', `Keep waiting for bus ${context.busNumber}.`, describeSign(context)),
+  },
+  stayOnBus: {
+    icon: 'bus',
+    gradient: 'navy',
+    signal: 'step',
+    getText: ({ stopsLeft }) =>
+      createText('Stay on the bus', 'We will tell you when to ring the bell.', formatStopsLeft(stopsLeft)),
+  },
+  checkpoint: {
+    icon: 'eye',
+    gradient: 'navy',
+    signal: 'step',
+    getText: ({ checkpoint }) => {
+      const side = checkpoint?.side ?? 'outside';
+      // Speech engines can spell out a word in capitals.
+      const text = createText(`Look ${side}`, checkpoint?.description ?? '');
+      return { ...text, title: `Look ${side.toUpperCase()}` };
+    },
+  },
+  // A bell requests the next stop, so this warning must not look, sound or feel like `ringBell`.
+  bellWarning: {
+    icon: 'notifications-outline',
+    gradient: 'navy',
+    signal: 'step',
+    getText: ({ stopsLeft }) =>
+      createText('Get ready to ring the bell', 'Not yet. Stay on the bus.', formatStopsLeft(stopsLeft)),
+  },
+  ringBell: {
+    icon: 'notifications',
+    gradient: 'amber',
+    signal: 'bell',
+    getText: () => createText('Ring the bell now', 'Pull the cord or press the button.'),
+  },
+  getOff: {
+    icon: 'walk',
+    gradient: 'raspberry',
+    signal: 'getOff',
+    getText: () => createText('Get off now', 'Wait for the doors to open.'),
+  },
+  // The rider can still be aboard, and the doors are open now.
+  arrived: {
+    icon: 'checkmark',
+    gradient: 'green',
+    signal: 'getOff',
+    getText: ({ trip }) =>
+      createText('You arrived', `Get off the bus here.\nThis is ${trip.alightStop.name}.`),
+  },
+  offBus: {
+    icon: 'flag',
+    gradient: 'green',
+    signal: 'step',
+    getText: ({ trip }) =>
+      trip.arrivalInstruction
+        ? createText(trip.arrivalInstruction, 'Your bus ride is done.')
+        : createText('Your trip is done', 'Goodbye.'),
+  },
+  missedStop: {
+    icon: 'alert-circle',
+    gradient: 'brown',
+    signal: 'warning',
+    getText: ({ nextStopName }) =>
+      createText(
+        'Get off at the next stop',
+        `Ring the bell.\n${nextStopName ? `The next stop is ${nextStopName}.` : 'Ask the driver for help.'}`,
+      ),
+  },
+  stayHere: {
+    icon: 'body',
+    gradient: 'brown',
+    signal: 'warning',
+    getText: () => createText('Stay here', 'Call your helper.'),
+  },
+  wrongBus: {
+    icon: 'help-circle',
+    gradient: 'brown',
+    signal: 'warning',
+    getText: () => createText('You may be on the wrong bus', 'Stay on the bus. Ask the driver.'),
+  },
+  weakSignal: {
+    icon: 'locate',
+    gradient: 'brown',
+    signal: 'step',
+    getText: (context) => createText('Finding your place…', describeSafeAction(context)),
+  },
+} as const satisfies Record<InstructionKind, Instruction>;
+
+/** The warnings that raise an alert. The others appear on the Ride screen only. */
+export const WARNING_ALERT_TEXTS: Partial<Record<RideWarning, InstructionText>> = {
+  locationOff: createText('Location is off', 'Open NextBell to turn it on.'),
+  locationDenied: createText('NextBell cannot see where you are', 'Open NextBell to turn on location.'),
+  locationApproximate: createText('NextBell needs your exact place', 'Open NextBell to turn it on.'),
+  lowBattery: createText('Your battery is low', 'Tell the driver where you get off.'),
+};
+
+export function getWatchdogText(trip: SavedTrip): InstructionText {
+  return createText(
+    'We cannot find your place',
+    `Open NextBell, or ask the driver for ${trip.alightStop.name}.`,
+  );
+}
