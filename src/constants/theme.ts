@@ -7,6 +7,7 @@ export const colors = {
   blueTint: '#E8F0FC',
   positionBlue: '#3185FC',
   green: '#14632B',
+  greenDark: '#0D4A1F',
   greenTint: '#EAF7ED',
   red: '#A51D2A',
   redTint: '#FDF0F1',
@@ -39,7 +40,7 @@ export const gradients = {
   raspberry: [colors.brandStrong, '#7D173E'],
   blue: [colors.blue, '#083D8C'],
   amber: ['#FFD24D', colors.amber],
-  green: [colors.green, '#0D4A1F'],
+  green: [colors.green, colors.greenDark],
   brown: [colors.brown, '#573000'],
   photoShade: ['rgba(4, 3, 15, 0)', 'rgba(4, 3, 15, 0.72)', 'rgba(4, 3, 15, 0.86)'],
 } as const;

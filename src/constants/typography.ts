@@ -14,7 +14,7 @@ type TextVariantStyle = {
   lineHeightRatio: number;
 };
 
-export const textVariants = {
+const textVariants = {
   instruction: { fontFamily: fontFamilies.bold, fontSize: 48, maxFontSize: 64, lineHeightRatio: 1.06 },
   title: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeightRatio: 1.15 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeightRatio: 1.2 },
@@ -28,6 +28,11 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-export function getTextVariantStyle(variant: TextVariant): TextVariantStyle {
-  return textVariants[variant];
+export function getScaledTextStyle(variant: TextVariant, scale: number) {
+  const style: TextVariantStyle = textVariants[variant];
+  const fontSize = Math.min(Math.round(style.fontSize * scale), style.maxFontSize ?? Infinity);
+  return { fontFamily: style.fontFamily, fontSize, lineHeight: Math.round(fontSize * style.lineHeightRatio) };
 }
+
+/** Headers, tab bars and footers stay on screen, so their text grows less and leaves room for content. */
+export const FIXED_BAR_MAX_TEXT_SCALE = 1.25;

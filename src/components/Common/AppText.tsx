@@ -1,0 +1,31 @@
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import { getScaledTextStyle, MAX_TEXT_SCALE, type TextVariant } from '../../constants/typography';
+import { useTextScale } from '../../hooks/useTextScale';
+
+type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  color?: string;
+  align?: TextStyle['textAlign'];
+  maxScale?: number;
+};
+
+export function AppText({
+  variant = 'body',
+  color = colors.ink,
+  align,
+  maxScale = MAX_TEXT_SCALE,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const scale = Math.min(useTextScale(), maxScale);
+  return (
+    <Text
+      // `scale` already includes the phone's font scale.
+      allowFontScaling={false}
+      style={[getScaledTextStyle(variant, scale), { color, textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '../../constants/theme';
+import { closeDialog, useDialogStore } from '../../stores/dialogStore';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { ScrollContent } from './ScrollContent';
+
+/** Shows the dialog that `requestConfirmation` or `showMessage` opened. */
+export function DialogHost() {
+  const dialog = useDialogStore((state) => state.dialog);
+  const isMotionReduced = useReducedMotion();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => () => closeDialog(), []);
+
+  if (!dialog) return null;
+  return (
+    <Modal
+      aria-label={dialog.title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={() => closeDialog()}
+    >
+      <View style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <ScrollContent isCentered>
+          <Card style={styles.card}>
+            <AppText role="heading" variant="heading">
+              {dialog.title}
+            </AppText>
+            <AppText color={colors.textSecondary}>{dialog.message}</AppText>
+            <View style={styles.buttons}>
+              <Button
+                label={dialog.confirmLabel}
+                color={dialog.isDestructive ? colors.red : colors.brandStrong}
+                size="large"
+                onPress={() => closeDialog(true)}
+              />
+              {dialog.cancelLabel !== undefined && (
+                <Button
+                  label={dialog.cancelLabel}
+                  variant="outlined"
+                  color={colors.textSecondary}
+                  size="large"
+                  onPress={() => closeDialog()}
+                />
+              )}
+            </View>
+          </Card>
+        </ScrollContent>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  card: { padding: spacing.xl, borderRadius: radii.sheet },
+  buttons: { gap: spacing.sm, marginTop: spacing.sm },
+});
