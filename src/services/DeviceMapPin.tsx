@@ -1,0 +1,29 @@
+import { Marker } from 'react-native-maps';
+
+import type { MapMarker } from '../types/services';
+import { PIN_HEIGHTS } from './mapPinSizes';
+import { toLatLng } from './mapRegion';
+
+const PIN_IMAGES: Record<MapMarker['kind'], number> = {
+  stop: require('../../assets/map/stop.png'),
+  selectedStop: require('../../assets/map/selected_stop.png'),
+  destination: require('../../assets/map/destination.png'),
+  checkpoint: require('../../assets/map/checkpoint.png'),
+};
+
+type DeviceMapPinProps = { marker: MapMarker; onPress?(markerId: string): void };
+
+export function DeviceMapPin({ marker, onPress }: DeviceMapPinProps) {
+  return (
+    <Marker
+      coordinate={toLatLng(marker)}
+      image={PIN_IMAGES[marker.kind]}
+      // Apple Maps centers an image on its coordinate; this puts the pin's tip there.
+      centerOffset={{ x: 0, y: -PIN_HEIGHTS[marker.kind] / 2 }}
+      zIndex={marker.kind === 'stop' ? 1 : 2}
+      title={marker.label}
+      accessibilityLabel={marker.label}
+      onPress={() => onPress?.(marker.id)}
+    />
+  );
+}
