@@ -63,8 +63,10 @@ export function createRecordStore<Data>(storage: KeyValueStorage, prefix: string
     return keys;
   }
 
-  async function listKeys(): Promise<string[]> {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(getKey('')));
+  async function listIds(): Promise<string[]> {
+    const keyPrefix = getKey('');
+    const keys = await storage.getAllKeys();
+    return keys.filter((key) => key.startsWith(keyPrefix)).map((key) => key.slice(keyPrefix.length));
   }
 
   async function removeRecords(ids: string[]): Promise<void> {
@@ -72,7 +74,7 @@ export function createRecordStore<Data>(storage: KeyValueStorage, prefix: string
   }
 
   return {
-    listKeys,
+    listIds,
     prepareWrite,
     prepareRemoval,
     removeRecords,
@@ -84,7 +86,7 @@ export function createRecordStore<Data>(storage: KeyValueStorage, prefix: string
     },
 
     async readAllRecords({ skipNewerVersions = false } = {}): Promise<Data[]> {
-      return readKeys(await listKeys(), skipNewerVersions);
+      return readKeys((await listIds()).map(getKey), skipNewerVersions);
     },
 
     async writeRecord(id: string, record: Data): Promise<void> {
