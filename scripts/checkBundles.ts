@@ -1,12 +1,12 @@
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
 
 const BYTES_PER_MB = 1_000_000;
 const MAX_BUNDLE_MB = 7;
+const SCHEDULE_PATH = 'assets/schedule.json';
 // Source paths start at the project root, so a package's own test directory does not match.
-const SCHEDULE_SOURCE = '/assets/schedule.json';
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test)\//;
 
 const platformSchema = z.object({ bundle: z.string() });
@@ -19,14 +19,26 @@ function readJson<Result>(filePath: string, schema: z.ZodType<Result>): Result {
   return data;
 }
 
-function findBundleProblems(bundlePath: string, sizeMb: number): string[] {
+/** Source maps omit JSON modules. Hermes stores ASCII strings verbatim, so the longest one marks the asset. */
+function readScheduleFingerprint(): string {
+  let fingerprint = '';
+  JSON.parse(readFileSync(SCHEDULE_PATH, 'utf8'), (_key, value: unknown) => {
+    if (typeof value === 'string' && value.length > fingerprint.length && /^[ -~]+$/.test(value))
+      fingerprint = value;
+    return value;
+  });
+  if (!fingerprint) throw new Error(`${SCHEDULE_PATH} holds no schedule data.`);
+  return fingerprint;
+}
+
+function findBundleProblems(bundlePath: string, bytecode: Buffer): string[] {
   const { sources } = readJson(`${bundlePath}.map`, sourceMapSchema);
   const problems = sources
     .filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source))
     .map((source) => `includes the non-production module ${source}`);
-  if (!sources.includes(SCHEDULE_SOURCE)) problems.push(`does not include ${SCHEDULE_SOURCE}`);
+  if (!bytecode.includes(readScheduleFingerprint())) problems.push(`does not include ${SCHEDULE_PATH}`);
   if (path.extname(bundlePath) !== '.hbc') problems.push('is not Hermes bytecode');
-  if (sizeMb >= MAX_BUNDLE_MB) problems.push(`is not under ${MAX_BUNDLE_MB} MB`);
+  if (bytecode.length >= MAX_BUNDLE_MB * BYTES_PER_MB) problems.push(`is not under ${MAX_BUNDLE_MB} MB`);
   return problems;
 }
 
@@ -36,9 +48,9 @@ function checkBundles(exportDirectory: string | undefined): void {
 
   for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
     const bundlePath = path.join(exportDirectory, bundle);
-    const sizeMb = statSync(bundlePath).size / BYTES_PER_MB;
-    console.log(`${platform}: ${sizeMb.toFixed(2)} MB`);
-    for (const problem of findBundleProblems(bundlePath, sizeMb)) {
+    const bytecode = readFileSync(bundlePath);
+    console.log(`${platform}: ${(bytecode.length / BYTES_PER_MB).toFixed(2)} MB`);
+    for (const problem of findBundleProblems(bundlePath, bytecode)) {
       console.error(`The ${platform} bundle ${problem}.`);
       process.exitCode = 1;
     }

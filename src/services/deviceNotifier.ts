@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
 import type { NotificationKind, Notifier } from '../types/services';
+import { createSerialQueue } from '../utils/async';
 import { createChannel, SOUND_FILE_NAMES } from './notificationChannels';
 import { toPermissionStatus } from './permissionStatus';
 
@@ -35,6 +36,8 @@ function createContent(
 
 export function createDeviceNotifier(): Notifier {
   Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
+  // Each operation makes several native calls, so an unqueued cancellation could overtake an earlier send.
+  const enqueueOperation = createSerialQueue();
 
   return {
     getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
@@ -43,35 +46,39 @@ export function createDeviceNotifier(): Notifier {
       await createChannel('bell');
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },
-    async sendNotification(kind, title, body) {
-      await createChannel(kind);
-      await Notifications.scheduleNotificationAsync({
-        identifier: kind === 'progress' ? IDENTIFIERS.progress : IDENTIFIERS.alert,
-        content: createContent(kind, title, body),
-        trigger: { channelId: kind },
-      });
-    },
-    async scheduleNotification(kind, title, body, delayS) {
-      await createChannel(kind);
-      // If the previous one has been delivered, its message is now out of date.
-      await Notifications.dismissNotificationAsync(IDENTIFIERS.scheduled);
-      await Notifications.scheduleNotificationAsync({
-        identifier: IDENTIFIERS.scheduled,
-        content: createContent(kind, title, body),
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
-          seconds: delayS,
-          channelId: kind,
-        },
-      });
-    },
-    async cancelScheduledNotification() {
-      await Notifications.cancelScheduledNotificationAsync(IDENTIFIERS.scheduled);
-      await Notifications.dismissNotificationAsync(IDENTIFIERS.scheduled);
-    },
-    async cancelAllNotifications() {
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      await Notifications.dismissAllNotificationsAsync();
-    },
+    sendNotification: (kind, title, body) =>
+      enqueueOperation(async () => {
+        await createChannel(kind);
+        await Notifications.scheduleNotificationAsync({
+          identifier: kind === 'progress' ? IDENTIFIERS.progress : IDENTIFIERS.alert,
+          content: createContent(kind, title, body),
+          trigger: { channelId: kind },
+        });
+      }),
+    scheduleNotification: (kind, title, body, delayS) =>
+      enqueueOperation(async () => {
+        await createChannel(kind);
+        // If the previous one has been delivered, its message is now out of date.
+        await Notifications.dismissNotificationAsync(IDENTIFIERS.scheduled);
+        await Notifications.scheduleNotificationAsync({
+          identifier: IDENTIFIERS.scheduled,
+          content: createContent(kind, title, body),
+          trigger: {
+            type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+            seconds: delayS,
+            channelId: kind,
+          },
+        });
+      }),
+    cancelScheduledNotification: () =>
+      enqueueOperation(async () => {
+        await Notifications.cancelScheduledNotificationAsync(IDENTIFIERS.scheduled);
+        await Notifications.dismissNotificationAsync(IDENTIFIERS.scheduled);
+      }),
+    cancelAllNotifications: () =>
+      enqueueOperation(async () => {
+        await Notifications.cancelAllScheduledNotificationsAsync();
+        await Notifications.dismissAllNotificationsAsync();
+      }),
   };
 }

@@ -1,36 +1,37 @@
 /** @jest-environment node */
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const VALID_SOURCES = ['/index.ts', '/assets/schedule.json', '/node_modules/library/test/index.js'];
+const VALID_SOURCES = ['/index.ts', '/node_modules/library/test/index.js'];
+const SCHEDULE = { stopNames: ['Oak St', 'Café de la Gare at Main St'], shapes: ['_p~iF~ps|U_ulLnnqC'] };
 
 let exportDirectory;
 
-function writeBundle(bundle, sources, byteCount) {
-  writeFileSync(path.join(exportDirectory, bundle), Buffer.alloc(byteCount));
+function writeBundle({ bundle, byteCount, sources = VALID_SOURCES, content = SCHEDULE.shapes[0] }) {
+  writeFileSync(path.join(exportDirectory, bundle), content.padEnd(byteCount));
   writeFileSync(path.join(exportDirectory, `${bundle}.map`), JSON.stringify({ sources }));
   return { bundle };
 }
 
-/** The options apply to the Android bundle; the iOS bundle is always valid. */
-function writeExport({ bundle = 'android.hbc', sources = VALID_SOURCES, byteCount = 20_000 } = {}) {
+function writeExport(androidOptions = {}) {
   const fileMetadata = {
-    ios: writeBundle('ios.hbc', VALID_SOURCES, 10_000),
-    android: writeBundle(bundle, sources, byteCount),
+    ios: writeBundle({ bundle: 'ios.hbc', byteCount: 10_000 }),
+    android: writeBundle({ bundle: 'android.hbc', byteCount: 20_000, ...androidOptions }),
   };
   writeFileSync(path.join(exportDirectory, 'metadata.json'), JSON.stringify({ fileMetadata }));
 }
 
 function runCheck() {
-  return spawnSync(process.execPath, ['--import', 'tsx', 'scripts/checkBundles.ts', exportDirectory], {
-    encoding: 'utf8',
-  });
+  const commandArguments = [require.resolve('tsx/cli'), path.resolve('scripts/checkBundles.ts'), '.'];
+  return spawnSync(process.execPath, commandArguments, { cwd: exportDirectory, encoding: 'utf8' });
 }
 
 beforeEach(() => {
   exportDirectory = mkdtempSync(path.join(tmpdir(), 'nextbell-export-'));
+  mkdirSync(path.join(exportDirectory, 'assets'));
+  writeFileSync(path.join(exportDirectory, 'assets/schedule.json'), JSON.stringify(SCHEDULE));
 });
 afterEach(() => rmSync(exportDirectory, { recursive: true }));
 
@@ -42,7 +43,7 @@ it('passes valid bundles and prints their sizes', () => {
 it.each([
   ['/dev/fake.ts', { sources: [...VALID_SOURCES, '/dev/fake.ts'] }],
   ['/test/fake.ts', { sources: [...VALID_SOURCES, '/test/fake.ts'] }],
-  ['does not include /assets/schedule.json', { sources: ['/index.ts'] }],
+  ['does not include assets/schedule.json', { content: 'Oak St' }],
   ['is not under 7 MB', { byteCount: 7_000_000 }],
   ['is not Hermes bytecode', { bundle: 'android.js' }],
 ])('fails and reports "%s"', (expectedText, options) => {

@@ -169,3 +169,19 @@ it('cancels both pending and delivered notifications', async () => {
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
+
+it('does not let a cancellation overtake an earlier send', async () => {
+  await Promise.all([
+    notifier.scheduleNotification('warning', 'Title', 'Body', 90),
+    notifier.cancelAllNotifications(),
+  ]);
+  expect(Notifications.scheduleNotificationAsync.mock.invocationCallOrder[0]).toBeLessThan(
+    Notifications.cancelAllScheduledNotificationsAsync.mock.invocationCallOrder[0],
+  );
+});
+
+it('sends the next notification after a failed one', async () => {
+  Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Not allowed'));
+  await expect(sendRequest('bell')).rejects.toThrow('Not allowed');
+  expect((await sendRequest('getOff')).trigger).toEqual({ channelId: 'getOff' });
+});
