@@ -1,0 +1,11 @@
+const SEPARATOR = '@';
+
+/** A GTFS trip runs on many days, so a reference to one vehicle run needs the service date too. */
+export function createTripRef(tripId: string, serviceDate: string): string {
+  return tripId + SEPARATOR + serviceDate;
+}
+
+/** Returns `yyyy-MM-dd`. */
+export function getServiceDate(tripRef: string): string {
+  return tripRef.slice(tripRef.lastIndexOf(SEPARATOR) + 1);
+}
