@@ -1,0 +1,157 @@
+import { MINUTE_MS, SECOND_MS } from '../utils/time';
+
+export const SIGNAL = {
+  /** A less accurate fix cannot tell neighbouring stops apart. */
+  maxAccuracyM: 50,
+  /** Assumed when a phone reports an accuracy of 0, which means unknown. */
+  defaultAccuracyM: 20,
+  /** One or two missed fixes are routine. */
+  missedFixCount: 3,
+  /** A phone's first fix can be a cached one, from before the ride. */
+  maxAgeAtStartMs: MINUTE_MS,
+  /** No bus reaches 160 km/h. */
+  maxSpeedMps: 45,
+  /** How far the mean speed between two fixes can exceed the speed at both. */
+  maxSpeedGainMps: 15,
+  /** Over a longer gap, the speeds at its ends say nothing about the speed within it. */
+  speedValidityMs: 20 * SECOND_MS,
+  /** Outliers that agree for this long mean that the last accepted fix was the wrong one. */
+  relocationMs: 20 * SECOND_MS,
+} as const;
+
+export const SPEED = {
+  /** 15 km/h: faster than a rider runs. */
+  vehicleMps: 15 / 3.6,
+  /** 8 km/h: a bus that is stopping, or a rider on foot. */
+  slowMps: 8 / 3.6,
+  /** Over a shorter time, position noise outweighs movement. */
+  sampleIntervalMs: 4 * SECOND_MS,
+  /** The current interval and the two before it. */
+  sampleCount: 3,
+  /** Errors of nearby fixes are correlated, so only this share of the accuracy counts as noise. */
+  noiseRatio: 0.5,
+} as const;
+
+export const STOP_MATCHING = {
+  /** Covers a bay in a bus station that the shape only passes. */
+  radiusM: 150,
+  /** Where a shape uses a street twice, this favours the pass with the stop on the door side. */
+  wrongSideCostM: 8,
+  /** Per metre out of order. Finite, since feeds do swap neighbouring stops. */
+  reversalCostRatio: 5,
+} as const;
+
+/** Costs have no unit: 1 is a disagreement of about one standard error. */
+export const TRACKING = {
+  /** A fix farther from the shape is not on it. */
+  radiusM: 100,
+  /** Evidence is counted per step of this length, so the fix rate and standing still add none. */
+  stepM: 40,
+  /** Shapes follow the centre of the street, and are simplified. */
+  shapeErrorM: 15,
+  /** A path that bends is longer than the straight line between two fixes... */
+  bendRatio: 0.25,
+  /** ...and more so after a gap. */
+  bendMps: 3,
+  /** The cost of a step off the route. A better match on the shape wins. */
+  offRouteCost: 4,
+  /** Above `plausibleCost`, so that leaving the route needs evidence. */
+  leaveCost: 2.5,
+  /** With `plausibleCost`, more than one step gains: crossing the route is not rejoining it. */
+  joinCost: 3,
+  /** Each such length of shape that a short cut skips costs 1... */
+  skipScaleM: 150,
+  /** ...up to this cost, which is also that of going back or of turning round. */
+  maxSkipCost: 10,
+  /** A detour can share a street with the route beyond the rider's stop. */
+  skipAlightStopCost: 10,
+  /** Candidates within this cost of the best could be the true one. */
+  plausibleCost: 2,
+  /** Candidates beyond this cost are dropped. It exceeds the cost of any jump. */
+  maxCost: 30,
+  /** A first fix this close to the boarding stop is taken to have come from it. */
+  startRadiusM: 300,
+  /** Progress that falls by more than this is a correction, not noise. */
+  correctionM: 150,
+} as const;
+
+export const BOARDING = {
+  atStopRadiusM: 40,
+  /** Beyond the noise of a rider who waits at the stop. */
+  distanceM: 100,
+  /** The least `distanceM`, for a leg so short that the bell is due sooner. */
+  minDistanceM: 45,
+  /** On such a leg, boarding is detected this far before the rider's stop. */
+  shortLegLeadM: 140,
+  /** A rider who has been this far from the stop and stands at it again is not on the bus. */
+  returnDistanceM: 150,
+  /** Later in the ride, a stray tap on "I am not on the bus" would cost the bell. */
+  undoMs: 2 * MINUTE_MS,
+  /** Longer than a red light: the rider has left the vehicle that was not the bus. */
+  declineMs: 2 * MINUTE_MS,
+  /** Buses run early, and the rider needs time to get ready. */
+  getOnLeadMs: MINUTE_MS,
+  /** A timetable is exact to the minute only. */
+  lateGraceMs: MINUTE_MS,
+} as const;
+
+/** A stop is passed once progress exceeds it by a margin. An early bell stops the bus at the wrong stop. */
+export const PASSING = {
+  /** A bus can halt a length beyond the sign. */
+  marginM: 12,
+  /** The margin grows by this multiple of the fix's accuracy. */
+  accuracyRatio: 1.3,
+  /** A slow bus may still be serving the stop. */
+  slowMarginM: 25,
+} as const;
+
+export const ALIGHTING = {
+  /** Time to stand up and reach the door. */
+  getOffDistanceM: 80,
+  /** The distances here allow for this accuracy. A worse fix must clear them by the excess. */
+  nominalAccuracyM: 10,
+  /** Any closer, and the driver cannot stop for a bell. */
+  minBellDistanceM: 40,
+  /** Time to hear "Ring the bell now" before "Get off now" replaces it. */
+  minBellDurationMs: 4 * SECOND_MS,
+  arrivedRadiusM: 40,
+  /** Beyond where a bus halts for the stop, even behind another bus. */
+  missedDistanceM: 60,
+  /** Longer than a bus stands at a stop. */
+  arrivedTimeoutMs: 3 * MINUTE_MS,
+} as const;
+
+export const WRONG_BUS = {
+  offRouteDistanceM: 200,
+  /** Outlasts a detour round one block. */
+  offRouteDurationMs: MINUTE_MS,
+  /** More than a bus drives backwards along the shape to leave a station. */
+  reverseDistanceM: 200,
+} as const;
+
+export const WALKING = {
+  /** Below this, the rider or the bus is standing. */
+  minSpeedMps: 0.5,
+  /** A brisk walk with speed noise. A bus exceeds it whenever it moves freely. */
+  maxSpeedMps: 2.8,
+  /** Longer than a bus takes to pull into a layover bay. */
+  durationMs: MINUTE_MS,
+  /** Beyond the drift of a phone at rest. */
+  distanceM: 60,
+  /** Added to the fix's accuracy: wider than a street. */
+  offsetM: 30,
+} as const;
+
+export const CHECKPOINT = {
+  /** Time to read the card and look out of the window. */
+  cardDurationMs: 20 * SECOND_MS,
+  /** After a longer gap between fixes, a landmark that was passed is out of sight. */
+  maxGapMs: 20 * SECOND_MS,
+} as const;
+
+export const TICKS = {
+  /** A longer silence means that the app was suspended, and may have fixes queued. */
+  pauseMs: 30 * SECOND_MS,
+  /** Time for those fixes to arrive before a tick can end the ride. */
+  catchUpMs: 10 * SECOND_MS,
+} as const;

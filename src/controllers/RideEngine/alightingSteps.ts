@@ -1,0 +1,106 @@
+import { ALIGHTING } from '../../constants/rideThresholds';
+import { getDistanceM } from '../../utils/geo';
+import { createPolyline, findProjections } from './polyline';
+import { countStopsLeft, getPattern, getStopsAhead, isEnRoute, isSignalWeak } from './rideQueries';
+import { type Observation, raiseAlert, type RideUpdate } from './rideUpdate';
+
+/** Distance along the route to the rider's stop; negative past it. */
+function getRemainingM({ state }: RideUpdate, { pattern }: Observation): number {
+  return pattern.alightStop.progressM - state.match.progressM;
+}
+
+function getExcessErrorM({ fix }: Observation): number {
+  return Math.max(0, fix.accuracyM - ALIGHTING.nominalAccuracyM);
+}
+
+/** True once the stop before the rider's is behind a bus that is on the route. */
+function isOnLastSegment({ state }: RideUpdate, { pattern }: Observation): boolean {
+  return state.match.mode === 'forward' && countStopsLeft(pattern, state.journey.passedM) === 1;
+}
+
+function announceGetOff(update: RideUpdate): void {
+  update.state.phase = 'alight';
+  raiseAlert(update, 'alight');
+}
+
+/** Tests the path between two fixes, since a bus can pass the stop and leave the shape between them. */
+export function detectAlightStopReached({ state }: RideUpdate, observation: Observation): void {
+  const { fix, previousFix, previousMatch, pattern } = observation;
+  if (
+    !previousFix ||
+    previousMatch.mode !== 'forward' ||
+    (isEnRoute(state) && state.journey.ringBellMs === null)
+  )
+    return;
+  const previousRemainingM = pattern.alightStop.progressM - previousMatch.progressM;
+  if (previousRemainingM > getDistanceM(previousFix, fix) + ALIGHTING.arrivedRadiusM) return;
+  const path = createPolyline([previousFix, fix]);
+  if (findProjections(path, pattern.alightStop.stop, ALIGHTING.arrivedRadiusM).length > 0) {
+    state.journey.hasReachedAlightStop = true;
+  }
+}
+
+export function detectMissedStop(update: RideUpdate, observation: Observation): void {
+  const { journey, match } = update.state;
+  if (journey.hasMissedStop || !observation.isVehicleSpeed) return;
+  const alongRouteM = match.mode === 'forward' ? -getRemainingM(update, observation) : 0;
+  // The shape ends at a terminus, and a bus can turn off it after any stop.
+  const hasLeftStop = journey.hasReachedAlightStop && alongRouteM > -ALIGHTING.arrivedRadiusM;
+  const straightLineM = hasLeftStop ? getDistanceM(observation.fix, observation.pattern.alightStop.stop) : 0;
+  if (Math.max(alongRouteM, straightLineM) <= ALIGHTING.missedDistanceM + getExcessErrorM(observation))
+    return;
+  journey.hasMissedStop = true;
+  raiseAlert(update, 'missedStop');
+}
+
+export function detectApproach(update: RideUpdate, { pattern }: Observation): void {
+  const { plan, state } = update;
+  const stopsLeft = countStopsLeft(pattern, state.journey.passedM);
+  if (state.phase !== 'onBoard' || !isEnRoute(state) || stopsLeft > plan.warnStops) return;
+  state.phase = 'approaching';
+  if (stopsLeft > 1) raiseAlert(update, 'bellWarning');
+}
+
+export function detectBell(update: RideUpdate, observation: Observation): void {
+  const { state } = update;
+  if (!isEnRoute(state) || state.journey.ringBellMs !== null || !isOnLastSegment(update, observation)) return;
+  if (getRemainingM(update, observation) + getExcessErrorM(observation) < ALIGHTING.minBellDistanceM) return;
+  state.journey.ringBellMs = update.timeMs;
+  raiseAlert(update, 'ringBell');
+}
+
+export function detectGetOff(update: RideUpdate, observation: Observation): void {
+  const { state, timeMs } = update;
+  if (!isEnRoute(state) || !isOnLastSegment(update, observation)) return;
+  const { ringBellMs } = state.journey;
+  if (ringBellMs !== null && timeMs - ringBellMs < ALIGHTING.minBellDurationMs) return;
+  const remainingM = getRemainingM(update, observation);
+  const isNear = remainingM + getExcessErrorM(observation) <= ALIGHTING.getOffDistanceM;
+  const maxPastM = observation.isSlow ? ALIGHTING.missedDistanceM : ALIGHTING.arrivedRadiusM;
+  if (isNear && -remainingM <= maxPastM) announceGetOff(update);
+}
+
+export function detectArrival(update: RideUpdate, observation: Observation): void {
+  const { state } = update;
+  if (state.phase !== 'alight' || state.journey.hasMissedStop || !observation.isSlow) return;
+  const distanceM =
+    state.match.mode === 'forward'
+      ? Math.abs(getRemainingM(update, observation))
+      : getDistanceM(observation.fix, observation.pattern.alightStop.stop);
+  if (distanceM > ALIGHTING.arrivedRadiusM) return;
+  state.phase = 'arrived';
+  state.journey.arrivedMs = update.timeMs;
+  state.journey.hasReachedAlightStop = true;
+  raiseAlert(update, 'arrived');
+}
+
+/** The report is ignored where fixes contradict it, or where it could mean an earlier visit to the stop. */
+export function applyVehicleStatus(update: RideUpdate, stoppedAtStopId: string | null): void {
+  const { plan, state, timeMs } = update;
+  const { departedMs, isWrongBus, passedM, ringBellMs } = state.journey;
+  const pattern = getPattern(plan, state.match.patternIndex);
+  if (stoppedAtStopId !== pattern.alightStop.stop.id) return;
+  if (!isEnRoute(state) || departedMs === null || isWrongBus) return;
+  const hasEarlierVisit = getStopsAhead(pattern, passedM).some(({ stop }) => stop.id === stoppedAtStopId);
+  if (ringBellMs !== null || (isSignalWeak(state, timeMs) && !hasEarlierVisit)) announceGetOff(update);
+}

@@ -1,0 +1,122 @@
+import type { Coordinate } from '../../types/geo';
+import type { Vertex } from '../../types/rideEngine';
+import { getDistanceM } from '../../utils/geo';
+
+/** The point of a polyline, or of one segment, that is nearest to a position. */
+export type Projection = { progressM: number; offsetM: number; side: 'left' | 'right' };
+
+/** Measures a shape and drops its repeated points. */
+export function createPolyline(shape: Coordinate[]): Vertex[] {
+  const polyline: Vertex[] = [];
+  let previous: Vertex | undefined;
+  for (const point of shape) {
+    const progressM = previous ? previous.progressM + getDistanceM(previous, point) : 0;
+    if (previous && progressM === previous.progressM) continue;
+    previous = { lat: point.lat, lon: point.lon, progressM };
+    polyline.push(previous);
+  }
+  return polyline;
+}
+
+function getVertex(polyline: Vertex[], index: number): Vertex {
+  const vertex = polyline[index];
+  if (!vertex) throw new RangeError(`Vertex index ${index} is outside a polyline of ${polyline.length}.`);
+  return vertex;
+}
+
+/** Binary search for the segment that contains `progressM`, clamped to the polyline. */
+function findSegmentIndex(polyline: Vertex[], progressM: number): number {
+  let low = 0;
+  let high = polyline.length - 2;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (getVertex(polyline, middle).progressM <= progressM) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+function interpolateVertex(polyline: Vertex[], progressM: number): Vertex {
+  const index = findSegmentIndex(polyline, progressM);
+  const start = getVertex(polyline, index);
+  const end = getVertex(polyline, index + 1);
+  const ratio = (progressM - start.progressM) / (end.progressM - start.progressM);
+  return {
+    lat: start.lat + (end.lat - start.lat) * ratio,
+    lon: start.lon + (end.lon - start.lon) * ratio,
+    progressM,
+  };
+}
+
+export function slicePolyline(polyline: Vertex[], startM: number, endM: number): Vertex[] {
+  return [
+    interpolateVertex(polyline, startM),
+    ...polyline.filter(({ progressM }) => progressM > startM && progressM < endM),
+    interpolateVertex(polyline, endM),
+  ];
+}
+
+/**
+ * Returns a function that measures a segment against `position`, in a plane centred on it.
+ * `alongM` and `acrossM` locate `position` relative to the segment's start and direction.
+ */
+function createSegmentMeasurer({ lat, lon }: Coordinate) {
+  const metresPerLon = getDistanceM({ lat, lon: 0 }, { lat, lon: 1 });
+  const metresPerLat = getDistanceM({ lat: lat - 0.5, lon }, { lat: lat + 0.5, lon });
+  return function measureSegment(start: Vertex, end: Vertex) {
+    const x = (lon - start.lon) * metresPerLon;
+    const y = (lat - start.lat) * metresPerLat;
+    const segmentX = (end.lon - start.lon) * metresPerLon;
+    const segmentY = (end.lat - start.lat) * metresPerLat;
+    const lengthM = Math.hypot(segmentX, segmentY);
+    const alongM = (x * segmentX + y * segmentY) / lengthM;
+    const acrossM = (x * segmentY - y * segmentX) / lengthM;
+    const ratio = Math.min(1, Math.max(0, alongM / lengthM));
+    return { alongM, acrossM, ratio, offsetM: Math.hypot(alongM - ratio * lengthM, acrossM) };
+  };
+}
+
+/** One projection for each time that the polyline passes within `radiusM` of `position`, in order. */
+export function findProjections(polyline: Vertex[], position: Coordinate, radiusM: number): Projection[] {
+  const measureSegment = createSegmentMeasurer(position);
+  const projections: Projection[] = [];
+  const lastIndex = polyline.length - 2;
+  let wasApproaching = true;
+  let index = 0;
+  while (index <= lastIndex) {
+    const start = getVertex(polyline, index);
+    const end = getVertex(polyline, index + 1);
+    const { acrossM, ratio, offsetM } = measureSegment(start, end);
+    const isLocalMinimum = (ratio > 0 || wasApproaching) && (ratio < 1 || index === lastIndex);
+    if (isLocalMinimum && offsetM <= radiusM) {
+      const progressM = start.progressM + ratio * (end.progressM - start.progressM);
+      projections.push({ progressM, offsetM, side: acrossM < 0 ? 'left' : 'right' });
+    }
+    wasApproaching = ratio === 1;
+    // The polyline needs at least `offsetM - radiusM` of its length to come within the radius.
+    const skipIndex = offsetM > radiusM ? findSegmentIndex(polyline, end.progressM + offsetM - radiusM) : 0;
+    index = Math.max(index + 1, skipIndex);
+  }
+  return projections;
+}
+
+/** The first progress at or after `fromM` that is within `radiusM` of `center`, or null. */
+export function findEntryProgressM(
+  polyline: Vertex[],
+  center: Coordinate,
+  radiusM: number,
+  fromM: number,
+): number | null {
+  const measureSegment = createSegmentMeasurer(center);
+  for (let index = findSegmentIndex(polyline, fromM); index < polyline.length - 1; index++) {
+    const start = getVertex(polyline, index);
+    const end = getVertex(polyline, index + 1);
+    const { alongM, acrossM, offsetM } = measureSegment(start, end);
+    if (offsetM > radiusM) continue;
+    const halfChordM = Math.sqrt(radiusM ** 2 - acrossM ** 2);
+    const entryM = Math.max(fromM, start.progressM, start.progressM + alongM - halfChordM);
+    const exitM = Math.min(end.progressM, start.progressM + alongM + halfChordM);
+    if (entryM <= exitM) return entryM;
+  }
+  return null;
+}

@@ -1,0 +1,1 @@
+export { ridePlanSchema, rideStateSchema } from '../../types/rideEngine';
