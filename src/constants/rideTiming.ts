@@ -19,6 +19,11 @@ export const ALERT_GAP_MS = 8 * SECOND_MS;
 export const DEVICE_CHECK_INTERVAL_MS = 15 * SECOND_MS;
 export const LOW_BATTERY_LEVEL = 0.15;
 
+export const DEPARTURE_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
+/** How far ahead the feed is asked, and how far back a delayed bus's scheduled time can lie. */
+export const DEPARTURE_WINDOW_MS = HOUR_MS;
+/** A bus this close to its time may be at the stop. */
+export const BUS_DUE_MARGIN_MS = MINUTE_MS;
 /** How long a bus past its time is still expected. */
 export const LATE_BUS_LIMIT_MS = 10 * MINUTE_MS;
 

@@ -1,0 +1,88 @@
+import {
+  BOARDED_BUS_WINDOW_MS,
+  BUS_DUE_MARGIN_MS,
+  DEPARTURE_WINDOW_MS,
+  LATE_BUS_LIMIT_MS,
+} from '../../constants/rideTiming';
+import type { Departure, Schedule, TripLeg } from '../../types/transit';
+import { compareDepartures, getDepartureTimeMs } from '../Transit/formatTransit';
+import { findLegPatterns, getLegDepartures } from '../Transit/tripLegs';
+
+/** Live departures by `getDepartureKey`. Null marks a bus that has left early or is cancelled. */
+export type Predictions = ReadonlyMap<string, Departure | null>;
+
+/** A loop can serve one stop twice under the same `tripRef`. */
+function getDepartureKey({ tripRef, scheduledAt }: Departure): string {
+  return `${tripRef} ${scheduledAt}`;
+}
+
+/** The sign on the leg's most frequent pattern. It needs no valid timetable. */
+export function getUsualHeadsign(schedule: Schedule, leg: TripLeg): string {
+  const [legPattern] = findLegPatterns(schedule, leg);
+  return legPattern?.pattern.stops[legPattern.boardIndex]?.headsign ?? '';
+}
+
+/** The leg's buses around the span from `startMs` to `endMs`, with predicted times where there are any. */
+export function listExpectedDepartures(
+  schedule: Schedule,
+  leg: TripLeg,
+  predictions: Predictions,
+  startMs: number,
+  endMs = startMs,
+): Departure[] {
+  const range = { startMs: startMs - DEPARTURE_WINDOW_MS, endMs: endMs + DEPARTURE_WINDOW_MS };
+  return getLegDepartures(schedule, leg, range)
+    .flatMap((departure) => {
+      const prediction = predictions.get(getDepartureKey(departure));
+      return prediction === null ? [] : (prediction ?? departure);
+    })
+    .sort(compareDepartures);
+}
+
+/**
+ * A feed stops listing a bus once it has left, so earlier predictions are kept: without them, a bus that
+ * left early would return at its scheduled time. A bus that was about to arrive stays, since the rider may
+ * be boarding it.
+ */
+export function mergePredictions(
+  previous: Predictions,
+  expectedDepartures: Departure[],
+  feedDepartures: Departure[],
+  requestMs: number,
+): Predictions {
+  const predictions = new Map(previous);
+  if (!feedDepartures.some(({ isLive }) => isLive)) return predictions;
+  for (const departure of expectedDepartures) {
+    const waitMs = getDepartureTimeMs(departure) - requestMs;
+    const minWaitMs = departure.isLive ? 2 * BUS_DUE_MARGIN_MS : 0;
+    if (waitMs > minWaitMs && waitMs < DEPARTURE_WINDOW_MS / 2)
+      predictions.set(getDepartureKey(departure), null);
+  }
+  for (const departure of feedDepartures) predictions.set(getDepartureKey(departure), departure);
+  return predictions;
+}
+
+/** A bus due before `readyAtMs`, when the rider reached the stop, has been missed and is not late. */
+export function selectBus(
+  departures: Departure[],
+  readyAtMs: number,
+  nowMs: number,
+): { departure: Departure | null; hasSkippedLateBus: boolean } {
+  const catchable = departures.filter((departure) => getDepartureTimeMs(departure) >= readyAtMs);
+  const expected = catchable.filter((departure) => nowMs - getDepartureTimeMs(departure) < LATE_BUS_LIMIT_MS);
+  // On a frequent route, the bus that is due now replaces one that is late.
+  const due = expected.filter((departure) => getDepartureTimeMs(departure) - nowMs <= BUS_DUE_MARGIN_MS);
+  return {
+    departure: due.at(-1) ?? expected[0] ?? null,
+    hasSkippedLateBus: expected.length < catchable.length,
+  };
+}
+
+/** Null unless a live prediction leaves no doubt, because another bus's position would misdirect the rider. */
+export function findBoardedBus(departures: Departure[], boardedAtMs: number): Departure | null {
+  const getGapMs = (departure: Departure) => Math.abs(getDepartureTimeMs(departure) - boardedAtMs);
+  const [bus, otherBus] = departures.filter(
+    (departure) => getGapMs(departure) <= BOARDED_BUS_WINDOW_MS.clear,
+  );
+  return bus?.isLive && !otherBus && getGapMs(bus) <= BOARDED_BUS_WINDOW_MS.match ? bus : null;
+}

@@ -1,0 +1,223 @@
+import { ALERT_GAP_MS, TICK_INTERVAL_MS, WRITE_TIMEOUT_MS } from '../../constants/rideTiming';
+import type { ActiveRide, ActiveRideRepository, RideProgress } from '../../repositories/activeRideRepository';
+import type { Fix } from '../../types/geo';
+import type { RideEventData } from '../../types/records';
+import type { RideAction, RideAlert, RideInput } from '../../types/ride';
+import type { RideView } from '../../types/rideControllers';
+import type { AppServices } from '../../types/services';
+import { getRideStatus } from '../RideEngine/getRideStatus';
+import { getDepartureTimeMs } from '../Transit/formatTransit';
+import { getUsualHeadsign } from './busWait';
+import { callService } from './callService';
+import type { AlertPlayer } from './createAlertPlayer';
+import { createBusMonitor } from './createBusMonitor';
+import { createDeviceMonitor } from './createDeviceMonitor';
+import { createRideNotifier } from './createRideNotifier';
+import { isBeforeBoarding, isRidingBus } from './ridePhases';
+import { createRideEvent, isRideAbandoned, reduceProgress } from './rideProgress';
+import { createRideView, reuseEqualFields } from './rideView';
+import { type Announcement, pruneAnnouncedKeys, selectAnnouncement } from './selectAnnouncement';
+
+type RideSessionOptions = {
+  services: AppServices;
+  repository: ActiveRideRepository;
+  alertPlayer: AlertPlayer;
+  isVoiceOn(): boolean;
+  onViewChange(view: RideView): void;
+  onAbandoned(): void;
+};
+
+export type RideSession = ReturnType<typeof createRideSession>;
+
+/**
+ * One ride in memory. Inputs change the state synchronously; the returned promises cover only the write
+ * and the notifications, so no service can hold up the next input.
+ */
+export function createRideSession(initialRide: ActiveRide, options: RideSessionOptions) {
+  const { services, repository, alertPlayer } = options;
+  const { clock, notifier } = services;
+  const { setup } = initialRide;
+  let { progress } = initialRide;
+  let lastFix: Fix | null = null;
+  let pendingAnnouncement: Announcement | null = null;
+  let lastAnnouncementMs = -Infinity;
+  let hasSaveFailed = false;
+  let isStopped = false;
+
+  const usualHeadsign = getUsualHeadsign(services.schedule, setup.trip);
+  const rideNotifier = createRideNotifier(notifier);
+  const deviceMonitor = createDeviceMonitor(services, setup.intervalS, () => void processTick());
+  const busMonitor = createBusMonitor(services, setup.trip, {
+    onDeparturesChange: () => void processTick(),
+    onVehicleStatus: (tripRef, { stoppedAtStopId }) => {
+      if (tripRef !== progress.vehicleTripRef) return;
+      void processInputs([{ type: 'vehicleStatus', timeMs: getNowMs(), stoppedAtStopId }]);
+    },
+  });
+  let view = createView(getNowMs());
+  const tickTimer = hasEnded() ? undefined : setInterval(() => void processTick(), TICK_INTERVAL_MS);
+
+  function getRide(): ActiveRide {
+    return { setup, progress };
+  }
+
+  function hasEnded(): boolean {
+    return progress.endedAtMs !== null;
+  }
+
+  /** Satellite time can run ahead of the phone's clock. */
+  function getNowMs(): number {
+    return Math.max(clock.getNowMs(), lastFix?.timeMs ?? 0);
+  }
+
+  function updateProgress(changes: Partial<RideProgress>): void {
+    progress = { ...progress, ...changes };
+  }
+
+  function createView(nowMs: number): RideView {
+    const status = getRideStatus(setup.plan, progress.engineState, nowMs);
+    const warnings = hasEnded() ? [] : deviceMonitor.getWarnings();
+    if (hasSaveFailed && !hasEnded()) warnings.push('saveFailed');
+    const busWait = isBeforeBoarding(status) ? busMonitor.getBusWait(progress.reachedStopAtMs, nowMs) : null;
+    return createRideView({ trip: setup.trip, status, busWait, warnings }, usualHeadsign);
+  }
+
+  function publishView(): void {
+    if (isStopped) return;
+    view = reuseEqualFields(view, createView(getNowMs()));
+    options.onViewChange(view);
+  }
+
+  function reduceInput(input: RideInput): RideAlert[] {
+    const result = reduceProgress(getRide(), input, clock.getNowMs());
+    progress = result.progress;
+    for (const { kind, timeMs } of result.alerts) {
+      if (kind === 'boarded') updateProgress({ vehicleTripRef: busMonitor.findBoardedTripRef(timeMs) });
+      if (kind === 'wrongBus') updateProgress({ vehicleTripRef: null });
+    }
+    return result.alerts;
+  }
+
+  function reduceBusDue(nowMs: number): void {
+    const { busWait } = createView(nowMs);
+    if (!busWait) return;
+    const dueMs = busWait.departure && getDepartureTimeMs(busWait.departure);
+    reduceInput({ type: 'busDue', timeMs: nowMs, dueMs });
+  }
+
+  function takeAnnouncement(alerts: RideAlert[], nowMs: number): Announcement | null {
+    const keys = pruneAnnouncedKeys(progress.announcedKeys, view, alerts);
+    const announcement = selectAnnouncement(view, keys, nowMs - lastAnnouncementMs >= ALERT_GAP_MS);
+    updateProgress({ announcedKeys: announcement ? [...keys, announcement.key] : keys });
+    if (announcement) lastAnnouncementMs = nowMs;
+    return announcement;
+  }
+
+  /** Resolves at once while storage is known to fail, so that no alert waits for it again. */
+  async function saveRide(): Promise<void> {
+    const write = callService(() => repository.saveRide(getRide()), WRITE_TIMEOUT_MS).then((isSaved) => {
+      if (hasSaveFailed !== isSaved) return;
+      hasSaveFailed = !isSaved;
+      publishView();
+    });
+    if (!hasSaveFailed) await write;
+  }
+
+  async function raisePendingAnnouncement(): Promise<void> {
+    if (!pendingAnnouncement || isStopped) return;
+    const { signal, text } = pendingAnnouncement;
+    pendingAnnouncement = null;
+    void alertPlayer.playAlert(signal, text.speech, options.isVoiceOn);
+    // Clearing first removes the progress notification and leaves the last alert visible.
+    if (hasEnded()) await callService(() => notifier.cancelAllNotifications());
+    if (!isStopped) await callService(() => notifier.sendNotification(signal, text.title, text.detail));
+  }
+
+  /** The write comes first, so that a restart cannot repeat the alert. */
+  async function saveAndAnnounce(announcement: Announcement | null): Promise<void> {
+    if (announcement) pendingAnnouncement = announcement;
+    await saveRide();
+    if (announcement && pendingAnnouncement === announcement) await raisePendingAnnouncement();
+  }
+
+  function pollServices(nowMs: number): void {
+    deviceMonitor.checkDeviceIfDue();
+    if (view.busWait) busMonitor.refreshDeparturesIfDue(nowMs);
+    else if (progress.vehicleTripRef) busMonitor.pollVehicleIfDue(progress.vehicleTripRef, nowMs);
+  }
+
+  async function stopActivity(): Promise<void> {
+    clearInterval(tickTimer);
+    await deviceMonitor.stopMonitor();
+  }
+
+  async function processInputs(inputs: RideInput[]): Promise<void> {
+    if (isStopped || hasEnded()) return;
+    const nowMs = getNowMs();
+    const wasRiding = isRidingBus(view.status);
+    const eventCount = progress.events.length;
+    const alerts = inputs.flatMap(reduceInput);
+    reduceBusDue(nowMs);
+    publishView();
+
+    const announcement = takeAnnouncement(alerts, nowMs);
+    const hasFix = inputs.some(({ type }) => type === 'fix');
+    const needsWrite = hasFix || announcement !== null || progress.events.length > eventCount || hasEnded();
+    const effects = [
+      needsWrite && saveAndAnnounce(announcement),
+      rideNotifier.updateWatchdog(view, wasRiding, hasFix && !view.status.isSignalWeak),
+    ];
+    if (hasEnded()) {
+      // iOS can suspend the app once tracking stops, so the last alert goes first.
+      await Promise.all(effects);
+      if (!isStopped) await stopActivity();
+    } else {
+      pollServices(nowMs);
+      await Promise.all([...effects, rideNotifier.updateProgress(view)]);
+    }
+  }
+
+  async function processTick(): Promise<void> {
+    if (isStopped) return;
+    if (isRideAbandoned(getRide(), clock.getNowMs())) options.onAbandoned();
+    else await processInputs([{ type: 'tick', timeMs: getNowMs() }]);
+  }
+
+  return {
+    getRide,
+    hasEnded,
+    getLastFix: () => lastFix,
+
+    async processFixes(fixes: Fix[]): Promise<void> {
+      const sortedFixes = [...fixes].sort((a, b) => a.timeMs - b.timeMs);
+      const latestFix = sortedFixes.at(-1);
+      if (latestFix && latestFix.timeMs >= (lastFix?.timeMs ?? 0)) lastFix = latestFix;
+      deviceMonitor.recordFix();
+      // Timers pause in the background, so the next fix also times out a write that holds an alert back.
+      if (pendingAnnouncement) hasSaveFailed = true;
+      await Promise.all([
+        raisePendingAnnouncement(),
+        hasEnded() ? stopActivity() : processInputs(sortedFixes.map((fix) => ({ type: 'fix', fix }))),
+      ]);
+    },
+
+    performAction: (action: RideAction) => processInputs([{ type: 'action', timeMs: getNowMs(), action }]),
+
+    async recordEvent(event: RideEventData): Promise<void> {
+      updateProgress({ events: [...progress.events, createRideEvent(event, getNowMs())] });
+      await saveRide();
+    },
+
+    /** Shows the ride and, unless it has ended, starts or restarts tracking. */
+    async resumeSession(): Promise<void> {
+      publishView();
+      await Promise.all([hasEnded() ? stopActivity() : deviceMonitor.resumeTracking(), processTick()]);
+    },
+
+    async stopSession(): Promise<void> {
+      isStopped = true;
+      alertPlayer.stopSpeech();
+      await Promise.all([stopActivity(), callService(() => notifier.cancelAllNotifications())]);
+    },
+  };
+}
