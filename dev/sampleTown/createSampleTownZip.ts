@@ -2,7 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
 
 import { listIntersections, toCoordinate } from './townGrid';
-import { type ServiceId, TOWN_ROUTES, type TownRoute } from './townRoutes';
+import { type ServiceId, TOWN_AGENCY_NAME, TOWN_ROUTES, type TownRoute } from './townRoutes';
 import { listPathStops, type TownStop } from './townStops';
 
 type Row = Record<string, string | number>;
@@ -120,7 +120,7 @@ export function createSampleTownZip(): Buffer {
     'agency.txt': [
       {
         agency_id: 'sample',
-        agency_name: 'Sample Town Transit',
+        agency_name: TOWN_AGENCY_NAME,
         agency_url: 'https://example.org',
         agency_timezone: 'America/Los_Angeles',
       },

@@ -15,6 +15,8 @@ export type TownRoute = {
   paths: GridPoint[][];
 };
 
+export const TOWN_AGENCY_NAME = 'Sample Town Transit';
+
 const ALL_HOURS = [
   { startHour: 5, endHour: 22, headwayMinutes: 15 },
   { startHour: 22, endHour: 29, headwayMinutes: 30 },

@@ -1,0 +1,48 @@
+import { Image } from 'expo-image';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { targetSizes } from '../../src/constants/theme';
+import { PIN_HEIGHTS } from '../../src/services/mapPinSizes';
+import type { MapMarker } from '../../src/types/services';
+import type { ScreenPoint } from './mapCamera';
+
+const PIN_IMAGES: Record<MapMarker['kind'], number> = {
+  stop: require('../../assets/map/stop.png'),
+  selectedStop: require('../../assets/map/selected_stop.png'),
+  destination: require('../../assets/map/destination.png'),
+  checkpoint: require('../../assets/map/checkpoint.png'),
+};
+
+type MapPinProps = { marker: MapMarker; point: ScreenPoint; onPress?(markerId: string): void };
+
+export function MapPin({ marker, point, onPress }: MapPinProps) {
+  const imageHeight = PIN_HEIGHTS[marker.kind];
+  const height = Math.max(imageHeight, targetSizes.minimum);
+  const frame = { left: point.x - targetSizes.minimum / 2, top: point.y - height, height };
+  const image = (
+    <Image source={PIN_IMAGES[marker.kind]} alt="" contentFit="contain" style={{ height: imageHeight }} />
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible role="img" aria-label={marker.label} style={[styles.pin, styles.passive, frame]}>
+        {image}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={marker.label}
+      onPress={() => onPress(marker.id)}
+      style={[styles.pin, frame]}
+    >
+      {image}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: { position: 'absolute', width: targetSizes.minimum, justifyContent: 'flex-end' },
+  passive: { pointerEvents: 'none' },
+});

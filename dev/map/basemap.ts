@@ -1,0 +1,101 @@
+import type { Coordinate } from '../../src/types/geo';
+import type { Schedule } from '../../src/types/transit';
+import { listPatterns } from '../samples/feedSurvey';
+import { isSampleTown } from '../sampleTown/isSampleTown';
+import {
+  getAvenueName,
+  getStreetName,
+  GRID_MAX,
+  GRID_MIN,
+  type GridPoint,
+  listIntersections,
+  toCoordinate,
+} from '../sampleTown/townGrid';
+
+/** The text is centered between `start` and `end`, along their direction. */
+export type MapLabel = { text: string; start: Coordinate; end: Coordinate };
+
+export type Basemap = {
+  streets: Coordinate[][];
+  busStreets: Coordinate[][];
+  waters: Coordinate[][];
+  parks: Coordinate[][];
+  labels: MapLabel[];
+};
+
+const PARK_INSET_BLOCKS = 0.13;
+const LABEL_SPACING_BLOCKS = 5;
+
+// The south-west corner and the size of each park, in blocks.
+const PARKS = [
+  [1, 1, 1, 1],
+  [-2, -2, 1, 1],
+  [4, -2, 1, 1],
+  [1, 5, 2, 2],
+  [-3, 3, 2, 1],
+  [7, -5, 3, 2],
+  [-8, 9, 3, 2],
+  [7, -9, 2, 2],
+  [5, 5, 1, 2],
+  [1, -8, 2, 2],
+] as const;
+
+function createPark([x, y, width, height]: (typeof PARKS)[number]): Coordinate[] {
+  const [west, east] = [x + PARK_INSET_BLOCKS, x + width - PARK_INSET_BLOCKS];
+  const [south, north] = [y + PARK_INSET_BLOCKS, y + height - PARK_INSET_BLOCKS];
+  return [
+    toCoordinate([west, south]),
+    toCoordinate([east, south]),
+    toCoordinate([east, north]),
+    toCoordinate([west, north]),
+  ];
+}
+
+/** An ellipse with a wavy shore. */
+function createWater([x, y]: GridPoint, radiusX: number, radiusY: number): Coordinate[] {
+  const pointCount = 160;
+  return Array.from({ length: pointCount }, (_, index) => {
+    const angle = (index / pointCount) * 2 * Math.PI;
+    const wave = 0.16 * Math.sin(angle * Math.round(radiusX * 2));
+    return toCoordinate([x + (radiusX + wave) * Math.cos(angle), y + (radiusY + wave) * Math.sin(angle)]);
+  });
+}
+
+function createTownBasemap(busStreets: Coordinate[][]): Basemap {
+  const gridLines = Array.from({ length: GRID_MAX - GRID_MIN + 1 }, (_, index) => GRID_MIN + index);
+  const labelPositions = gridLines.filter((line) => (line - 1) % LABEL_SPACING_BLOCKS === 0);
+  const createStreet = (...ends: GridPoint[]) => listIntersections(ends).map(toCoordinate);
+
+  return {
+    busStreets,
+    streets: gridLines.flatMap((line) => [
+      createStreet([line, GRID_MIN], [line, GRID_MAX]),
+      createStreet([GRID_MIN, line], [GRID_MAX, line]),
+    ]),
+    waters: [createWater([-12.5, -7], 9.8, 10), createWater([9.2, 1.5], 2.4, 1.7)],
+    parks: PARKS.map(createPark),
+    labels: gridLines
+      .filter((line) => line % 2 === 0)
+      .flatMap((line) =>
+        labelPositions.flatMap((position) => [
+          {
+            text: getStreetName(line),
+            start: toCoordinate([position - 2, line]),
+            end: toCoordinate([position - 1, line]),
+          },
+          {
+            text: getAvenueName(line),
+            start: toCoordinate([line, position - 1]),
+            end: toCoordinate([line, position]),
+          },
+        ]),
+      ),
+  };
+}
+
+/** A real feed has no street data, so its route shapes are the only streets. */
+export function createBasemap(schedule: Schedule): Basemap {
+  const busStreets = listPatterns(schedule).map((pattern) => schedule.getShape(pattern));
+  if (isSampleTown(schedule)) return createTownBasemap(busStreets);
+  return { busStreets, streets: [], waters: [], parks: [], labels: [] };
+}
