@@ -1,0 +1,115 @@
+import { TEST_PIN } from '../../dev/samples/testPin';
+import { TRIP_NAME_MAX_LENGTH } from '../../src/constants/limits';
+import { loadSampleSchedule } from '../fakes/loadSampleSchedule';
+import { createTestEnvironment, loadSampleEnvironment, TUESDAY_MORNING } from './createTestEnvironment';
+
+let schedule;
+
+beforeAll(async () => {
+  schedule = await loadSampleSchedule();
+});
+beforeEach(() => jest.useFakeTimers({ now: Date.parse(TUESDAY_MORNING) }));
+afterEach(() => jest.useRealTimers());
+
+async function reloadApp({ baseServices }) {
+  const environment = await createTestEnvironment(schedule, baseServices);
+  await environment.data.loadData();
+  return environment;
+}
+
+describe('samples', () => {
+  it('replaces earlier samples', async () => {
+    const { controls, trips } = await loadSampleEnvironment(schedule);
+    await controls.loadSamples();
+    const names = trips.store.getState().trips.map(({ name }) => name);
+    expect(names).toEqual(['Library', 'Home', 'Swimming', 'Shopping']);
+  });
+
+  it('accepts the test PIN after a reload', async () => {
+    const { pin } = await reloadApp(await loadSampleEnvironment(schedule));
+    expect(await pin.unlockWithPin(TEST_PIN)).toEqual({ result: 'accepted' });
+  });
+
+  it('fills trip names to their limit with useLongestNames', async () => {
+    const { controls, trips } = await createTestEnvironment(schedule);
+    await controls.loadSamples({ useLongestNames: true });
+    const lengths = trips.store.getState().trips.map(({ name }) => name.length);
+    expect(new Set(lengths)).toEqual(new Set([TRIP_NAME_MAX_LENGTH]));
+  });
+});
+
+describe('readiness problems', () => {
+  it.each([
+    ['lowBattery', (controls) => controls.setSwitches({ battery: 'low' })],
+    ['locationOff', (controls) => controls.setSwitches({ locationPermission: 'servicesOff' })],
+    ['locationDenied', (controls) => controls.setSwitches({ locationPermission: 'blocked' })],
+    ['locationApproximate', (controls) => controls.setSwitches({ locationPermission: 'approximate' })],
+    ['outsideCity', (controls) => controls.setSwitches({ position: 'outsideCity' })],
+    ['noMoreBuses', (controls) => controls.jumpClock('lateNight')],
+    ['noMoreBuses', (controls) => controls.jumpClock('sunday')],
+    ['longWait', (controls) => controls.jumpClock('beforeDawn')],
+    ['noBusHome', (controls) => controls.jumpToLastBus()],
+  ])('reaches %s on the Shopping trip (case %#)', async (kind, applyControl) => {
+    const { controls, readiness, trips } = await loadSampleEnvironment(schedule);
+    await applyControl(controls);
+    const trip = trips.store.getState().trips.find(({ name }) => name === 'Shopping');
+    expect(await readiness.findProblem(trip, [])).toMatchObject({ kind });
+  });
+
+  it('reaches tripChanged on the first trip', async () => {
+    const { controls, readiness, trips } = await loadSampleEnvironment(schedule);
+    await controls.invalidateFirstTrip();
+    expect(await readiness.findProblem(trips.store.getState().trips[0], [])).toEqual({ kind: 'tripChanged' });
+  });
+});
+
+describe('storage faults', () => {
+  it.each([
+    [{ status: 'ready', quarantinedCount: 1 }, (controls) => controls.corruptTripRecord()],
+    [{ status: 'newerVersion' }, (controls) => controls.writeNewerVersionRecord()],
+    [{ status: 'failed' }, (controls) => controls.setSwitches({ storage: 'readFailure' })],
+  ])('reaches %j after a reload', async (expectedState, applyControl) => {
+    const environment = await loadSampleEnvironment(schedule);
+    await applyControl(environment.controls);
+    const { data } = await reloadApp(environment);
+    expect(data.store.getState()).toMatchObject(expectedState);
+  });
+
+  it('resets to a fresh install from data of a newer version', async () => {
+    const environment = await loadSampleEnvironment(schedule);
+    await environment.controls.writeNewerVersionRecord();
+    const { controls, settings } = await reloadApp(environment);
+    await controls.resetToFreshInstall();
+    expect(settings.store.getState().isFirstRunComplete).toBe(false);
+  });
+});
+
+describe('clock', () => {
+  it('keeps running across a reload', async () => {
+    const environment = await createTestEnvironment(schedule);
+    await environment.controls.jumpClock('sunday');
+    jest.advanceTimersByTime(60_000);
+    const { services } = await reloadApp(environment);
+    expect(services.clock.getNowMs()).toBe(Date.parse('2030-03-10T10:01:00-07:00'));
+  });
+
+  it('stays at a fixed instant', async () => {
+    const { services } = await loadSampleEnvironment(schedule);
+    jest.advanceTimersByTime(60_000);
+    expect(services.clock.getNowMs()).toBe(Date.parse(TUESDAY_MORNING));
+  });
+});
+
+describe('positions', () => {
+  it('noStopNearby is inside the service area', async () => {
+    const { controls, services } = await loadSampleEnvironment(schedule);
+    await controls.setSwitches({ position: 'noStopNearby' });
+    expect(schedule.isInServiceArea(await services.locationSource.getCurrentFix())).toBe(true);
+  });
+
+  it('downtown has several stops within 500 m', async () => {
+    const { services } = await loadSampleEnvironment(schedule);
+    const fix = await services.locationSource.getCurrentFix();
+    expect(schedule.getNearbyStops(fix, 500).length).toBeGreaterThan(3);
+  });
+});
