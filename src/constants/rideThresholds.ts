@@ -12,11 +12,13 @@ export const SIGNAL = {
   /** No bus reaches 160 km/h. */
   maxSpeedMps: 45,
   /** How far the mean speed between two fixes can exceed the speed at both. */
-  maxSpeedGainMps: 15,
+  maxSpeedGainMps: 10,
+  /** Stands in for an unknown speed when a fix is tested for a jump: a bus in town. */
+  assumedSpeedMps: 15,
   /** Over a longer gap, the speeds at its ends say nothing about the speed within it. */
   speedValidityMs: 20 * SECOND_MS,
   /** Outliers that agree for this long mean that the last accepted fix was the wrong one. */
-  relocationMs: 20 * SECOND_MS,
+  relocationMs: 35 * SECOND_MS,
 } as const;
 
 export const SPEED = {
@@ -26,10 +28,12 @@ export const SPEED = {
   slowMps: 8 / 3.6,
   /** Over a shorter time, position noise outweighs movement. */
   sampleIntervalMs: 4 * SECOND_MS,
+  /** Over this time, it no longer makes a walk look like a drive. */
+  reliableIntervalMs: 10 * SECOND_MS,
   /** The current interval and the two before it. */
   sampleCount: 3,
   /** Errors of nearby fixes are correlated, so only this share of the accuracy counts as noise. */
-  noiseRatio: 0.5,
+  noiseRatio: 0.8,
 } as const;
 
 export const STOP_MATCHING = {
@@ -45,16 +49,24 @@ export const STOP_MATCHING = {
 export const TRACKING = {
   /** A fix farther from the shape is not on it. */
   radiusM: 100,
+  /** A fix beyond this multiple of the estimated travel, plus `startRadiusM`, did not follow the shape there. */
+  maxTravelRatio: 2,
   /** Evidence is counted per step of this length, so the fix rate and standing still add none. */
   stepM: 40,
   /** Shapes follow the centre of the street, and are simplified. */
   shapeErrorM: 15,
-  /** A path that bends is longer than the straight line between two fixes... */
-  bendRatio: 0.25,
-  /** ...and more so after a gap. */
-  bendMps: 3,
+  /** Two parts of a shape are told apart more finely than that. */
+  laneErrorM: 8,
+  /** Bounded, since a bus can be nearer to the wrong part for a few steps. */
+  maxNearerPartCost: 3,
+  /** A path that bends exceeds the straight line between two fixes, by about this share of its length. */
+  bendRatio: 0.5,
+  /** Assumed between two fixes that are both slower, since the bus can move in between. */
+  typicalSpeedMps: 8,
   /** The cost of a step off the route. A better match on the shape wins. */
   offRouteCost: 4,
+  /** The cost of a step against the shape's direction. It settles a street that the route uses both ways. */
+  reverseCost: 0.3,
   /** Above `plausibleCost`, so that leaving the route needs evidence. */
   leaveCost: 2.5,
   /** With `plausibleCost`, more than one step gains: crossing the route is not rejoining it. */
@@ -79,10 +91,10 @@ export const BOARDING = {
   atStopRadiusM: 40,
   /** Beyond the noise of a rider who waits at the stop. */
   distanceM: 100,
-  /** The least `distanceM`, for a leg so short that the bell is due sooner. */
-  minDistanceM: 45,
+  /** With the fix's accuracy, the least `distanceM`, for a leg so short that the bell is due sooner. */
+  minDistanceM: 42,
   /** On such a leg, boarding is detected this far before the rider's stop. */
-  shortLegLeadM: 140,
+  shortLegLeadM: 220,
   /** A rider who has been this far from the stop and stands at it again is not on the bus. */
   returnDistanceM: 150,
   /** Later in the ride, a stray tap on "I am not on the bus" would cost the bell. */
@@ -101,8 +113,10 @@ export const PASSING = {
   marginM: 12,
   /** The margin grows by this multiple of the fix's accuracy. */
   accuracyRatio: 1.3,
-  /** A slow bus may still be serving the stop. */
-  slowMarginM: 25,
+  /** Added for a standing bus, which may still be serving the stop. It shrinks to 0 at `cruiseMps`. */
+  standingMarginM: 32,
+  /** A bus that is leaving reaches this speed at about the margin, so the bell is hardly delayed. */
+  cruiseMps: 7,
 } as const;
 
 export const ALIGHTING = {
@@ -114,6 +128,11 @@ export const ALIGHTING = {
   minBellDistanceM: 40,
   /** Time to hear "Ring the bell now" before "Get off now" replaces it. */
   minBellDurationMs: 4 * SECOND_MS,
+  /** Two bus lengths: any stop this close to the rider's is as good as it. */
+  sameStopDistanceM: 25,
+  /** A turning loop, which a bus may leave out. */
+  maxLoopLengthM: 300,
+  /** A bus halts within this of the sign. */
   arrivedRadiusM: 40,
   /** Beyond where a bus halts for the stop, even behind another bus. */
   missedDistanceM: 60,

@@ -85,13 +85,16 @@ export const rideStateSchema = z.object({
   /** The latest tick, and the first one since timers last paused. */
   ticks: z.object({ lastMs: z.number(), resumedMs: z.number() }),
   signal: signalSchema,
-  /** The candidates as of the fix at `origin`. */
-  tracker: z.object({ origin: coordinateSchema, candidates: z.array(candidateSchema) }).nullable(),
+  /** The candidates as of `origin`. The rider was last near it at `timeMs`. */
+  tracker: z
+    .object({ origin: coordinateSchema, timeMs: z.number(), candidates: z.array(candidateSchema) })
+    .nullable(),
   /** The candidate that the alerts follow. */
   match: candidateSchema,
   /** True once the phase has been `waiting`, by a fix or by a tap. */
   hasWaited: z.boolean(),
-  wasSeenAtStop: z.boolean(),
+  /** The last fix at the boarding stop. */
+  seenAtStopMs: z.number().nullable(),
   /** After "I am not on the bus" in a moving vehicle, the last time at vehicle speed. */
   declinedVehicleMs: z.number().nullable(),
   journey: journeySchema,

@@ -3,8 +3,14 @@ import type { Candidate, PlanPattern } from '../../types/rideEngine';
 import { findMinimum } from './findMinimum';
 import type { Projection } from './polyline';
 
-/** The movement from the tracker's origin to a fix. `elapsedS` is null when the two are not connected. */
-export type Movement = { distanceM: number; elapsedS: number | null; accuracyM: number };
+/** The movement from the tracker's origin to a fix. */
+export type Movement = {
+  /** In a straight line. */
+  distanceM: number;
+  /** What the speed and the elapsed time allow. Null when nothing connects the origin to the fix. */
+  maxTravelM: number | null;
+  accuracyM: number;
+};
 
 type Target = { mode: 'forward' | 'reverse'; progressM: number };
 
@@ -18,10 +24,10 @@ function getEvidenceWeight({ distanceM }: Movement): number {
 
 /** Following the shape: the advance along it should equal the distance moved. */
 function followShape(from: Candidate, { mode, progressM }: Target, movement: Movement): Candidate | null {
-  const { distanceM, elapsedS } = movement;
-  if (from.mode !== mode || elapsedS === null) return null;
+  const { distanceM, maxTravelM } = movement;
+  if (from.mode !== mode || maxTravelM === null) return null;
   const advanceM = mode === 'forward' ? progressM - from.progressM : from.progressM - progressM;
-  const bendM = advanceM > distanceM ? TRACKING.bendRatio * distanceM + TRACKING.bendMps * elapsedS : 0;
+  const bendM = advanceM > distanceM ? TRACKING.bendRatio * Math.max(distanceM, maxTravelM) : 0;
   const cost = from.cost + Math.abs(advanceM - distanceM) / (getErrorM(movement) + bendM);
   return { patternIndex: from.patternIndex, mode, progressM, travelM: from.travelM + advanceM, cost };
 }
@@ -60,6 +66,17 @@ function leaveShape(from: Candidate, movement: Movement): Candidate {
   };
 }
 
+/** An offset is weak evidence against the shape, but strong evidence for a nearer part of it. */
+function getOffsetCost(offsetM: number, minOffsetM: number, movement: Movement): number {
+  const shapeCost = Math.max(0, offsetM - TRACKING.shapeErrorM) / getErrorM(movement);
+  const errorM = Math.hypot(movement.accuracyM, TRACKING.laneErrorM);
+  const nearerPartCost = Math.min(
+    TRACKING.maxNearerPartCost,
+    (offsetM ** 2 - minOffsetM ** 2) / (2 * errorM ** 2),
+  );
+  return shapeCost * getEvidenceWeight(movement) + nearerPartCost;
+}
+
 function findCheapest(candidates: Candidate[]): Candidate {
   return findMinimum(candidates, ({ cost }) => cost);
 }
@@ -75,9 +92,10 @@ export function advanceCandidates(
   pattern: PlanPattern,
 ): Candidate[] {
   const advanced = [findCheapest(candidates.map((from) => leaveShape(from, movement)))];
+  const minOffsetM = Math.min(...projections.map(({ offsetM }) => offsetM));
   for (const { progressM, offsetM } of projections) {
     if (offsetM > TRACKING.radiusM) continue;
-    const offsetCost = Math.max(0, offsetM - TRACKING.shapeErrorM) / getErrorM(movement);
+    const offsetCost = getOffsetCost(offsetM, minOffsetM, movement);
     for (const mode of ['forward', 'reverse'] as const) {
       const target = { mode, progressM };
       const best = findCheapest(
@@ -87,7 +105,13 @@ export function advanceCandidates(
           return followed && followed.cost <= joined.cost ? followed : joined;
         }),
       );
-      advanced.push({ ...best, cost: best.cost + offsetCost * getEvidenceWeight(movement) });
+      advanced.push({
+        ...best,
+        cost:
+          best.cost +
+          offsetCost +
+          (mode === 'reverse' ? TRACKING.reverseCost * getEvidenceWeight(movement) : 0),
+      });
     }
   }
   return advanced;

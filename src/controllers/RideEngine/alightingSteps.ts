@@ -1,4 +1,4 @@
-import { ALIGHTING } from '../../constants/rideThresholds';
+import { ALIGHTING, TRACKING } from '../../constants/rideThresholds';
 import { getDistanceM } from '../../utils/geo';
 import { createPolyline, findProjections } from './polyline';
 import { countStopsLeft, getPattern, getStopsAhead, isEnRoute, isSignalWeak } from './rideQueries';
@@ -26,12 +26,7 @@ function announceGetOff(update: RideUpdate): void {
 /** Tests the path between two fixes, since a bus can pass the stop and leave the shape between them. */
 export function detectAlightStopReached({ state }: RideUpdate, observation: Observation): void {
   const { fix, previousFix, previousMatch, pattern } = observation;
-  if (
-    !previousFix ||
-    previousMatch.mode !== 'forward' ||
-    (isEnRoute(state) && state.journey.ringBellMs === null)
-  )
-    return;
+  if (!previousFix || previousMatch.mode !== 'forward') return;
   const previousRemainingM = pattern.alightStop.progressM - previousMatch.progressM;
   if (previousRemainingM > getDistanceM(previousFix, fix) + ALIGHTING.arrivedRadiusM) return;
   const path = createPolyline([previousFix, fix]);
@@ -69,25 +64,45 @@ export function detectBell(update: RideUpdate, observation: Observation): void {
   raiseAlert(update, 'ringBell');
 }
 
+function isApproachingAlightStop(update: RideUpdate, observation: Observation): boolean {
+  if (update.state.match.mode !== 'forward') return false;
+  const remainingM = getRemainingM(update, observation);
+  // The previous stop can be closer to the rider's than the margin for passing it.
+  if (!isOnLastSegment(update, observation) && remainingM > ALIGHTING.sameStopDistanceM) return false;
+  const maxPastM = observation.isSlow ? ALIGHTING.missedDistanceM : ALIGHTING.arrivedRadiusM;
+  return remainingM + getExcessErrorM(observation) <= ALIGHTING.getOffDistanceM && -remainingM <= maxPastM;
+}
+
+/** A bus can reach the stop from a detour, or without the last loop of its shape. */
+function isStandingAtAlightStop(update: RideUpdate, observation: Observation): boolean {
+  const { fix, pattern, isSlow } = observation;
+  if (!isSlow || getDistanceM(fix, pattern.alightStop.stop) > ALIGHTING.sameStopDistanceM) return false;
+  const { match, journey } = update.state;
+  if (match.mode === 'offRoute') return match.travelM > TRACKING.radiusM;
+  if (journey.ringBellMs === null || getRemainingM(update, observation) > ALIGHTING.maxLoopLengthM)
+    return false;
+  // The bus could also be waiting on the way into the loop, unless the fix is clear of that part of the shape.
+  return findProjections(pattern.polyline, fix, TRACKING.shapeErrorM + fix.accuracyM / 2).every(
+    ({ progressM }) => progressM > match.progressM + ALIGHTING.sameStopDistanceM,
+  );
+}
+
 export function detectGetOff(update: RideUpdate, observation: Observation): void {
   const { state, timeMs } = update;
-  if (!isEnRoute(state) || !isOnLastSegment(update, observation)) return;
   const { ringBellMs } = state.journey;
-  if (ringBellMs !== null && timeMs - ringBellMs < ALIGHTING.minBellDurationMs) return;
-  const remainingM = getRemainingM(update, observation);
-  const isNear = remainingM + getExcessErrorM(observation) <= ALIGHTING.getOffDistanceM;
-  const maxPastM = observation.isSlow ? ALIGHTING.missedDistanceM : ALIGHTING.arrivedRadiusM;
-  if (isNear && -remainingM <= maxPastM) announceGetOff(update);
+  if (!isEnRoute(state) || (ringBellMs !== null && timeMs - ringBellMs < ALIGHTING.minBellDurationMs)) return;
+  if (isApproachingAlightStop(update, observation) || isStandingAtAlightStop(update, observation)) {
+    announceGetOff(update);
+  }
 }
 
 export function detectArrival(update: RideUpdate, observation: Observation): void {
   const { state } = update;
   if (state.phase !== 'alight' || state.journey.hasMissedStop || !observation.isSlow) return;
-  const distanceM =
-    state.match.mode === 'forward'
-      ? Math.abs(getRemainingM(update, observation))
-      : getDistanceM(observation.fix, observation.pattern.alightStop.stop);
-  if (distanceM > ALIGHTING.arrivedRadiusM) return;
+  const alongRouteM =
+    state.match.mode === 'forward' ? Math.abs(getRemainingM(update, observation)) : Infinity;
+  const straightLineM = getDistanceM(observation.fix, observation.pattern.alightStop.stop);
+  if (Math.min(alongRouteM, straightLineM) > ALIGHTING.arrivedRadiusM) return;
   state.phase = 'arrived';
   state.journey.arrivedMs = update.timeMs;
   state.journey.hasReachedAlightStop = true;

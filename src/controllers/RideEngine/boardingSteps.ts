@@ -1,5 +1,6 @@
-import { BOARDING, TRACKING } from '../../constants/rideThresholds';
+import { BOARDING, SPEED, WALKING } from '../../constants/rideThresholds';
 import { getDistanceM } from '../../utils/geo';
+import { SECOND_MS } from '../../utils/time';
 import { createJourney } from './createRideState';
 import { getPassedM } from './getPassedM';
 import { isAboard, isEnRoute } from './rideQueries';
@@ -22,7 +23,7 @@ export function undoBoarding({ state, timeMs }: RideUpdate): void {
   if (state.journey.departedMs !== null || state.journey.isWrongBus) {
     state.declinedVehicleMs = timeMs;
     state.hasWaited = false;
-    state.wasSeenAtStop = false;
+    state.seenAtStopMs = null;
   }
   state.phase = state.hasWaited ? 'waiting' : 'walkingToStop';
   state.journey = createJourney();
@@ -53,13 +54,13 @@ export function detectReturnToStop({ state }: RideUpdate, observation: Observati
 
 export function detectStopArrival(update: RideUpdate, { isAtBoardStop }: Observation): void {
   if (!isAtBoardStop) return;
-  update.state.wasSeenAtStop = true;
+  update.state.seenAtStopMs = update.timeMs;
   if (update.state.phase === 'walkingToStop') startWaiting(update);
 }
 
 /** The rider has said that this is the bus, so it only has to leave the stop. */
-function hasConfirmedBusLeft({ state }: RideUpdate, { fix, pattern, isSlow }: Observation): boolean {
-  const isMoving = fix.speedMps !== null && !isSlow;
+function hasConfirmedBusLeft({ state }: RideUpdate, { fix, previousFix, pattern }: Observation): boolean {
+  const isMoving = Math.max(fix.speedMps ?? 0, previousFix?.speedMps ?? 0) > WALKING.maxSpeedMps;
   return isMoving && getPassedM(state.match.progressM, fix) > pattern.boardStop.progressM;
 }
 
@@ -67,30 +68,37 @@ function hasUnconfirmedBusLeft({ state }: RideUpdate, observation: Observation):
   const { fix, pattern, isVehicleSpeed } = observation;
   const boardM = pattern.boardStop.progressM;
   const shortLegM = pattern.alightStop.progressM - boardM - BOARDING.shortLegLeadM;
-  const distanceM = Math.max(BOARDING.minDistanceM, Math.min(BOARDING.distanceM, shortLegM));
-  return (
-    isVehicleSpeed &&
-    state.declinedVehicleMs === null &&
-    state.match.progressM > boardM + distanceM &&
-    getPassedM(state.match.progressM, fix) > boardM
-  );
+  const distanceM = Math.min(BOARDING.distanceM, Math.max(BOARDING.minDistanceM + fix.accuracyM, shortLegM));
+  return isVehicleSpeed && state.match.progressM > boardM + distanceM;
+}
+
+/** On a short leg, a gap can hide all of the driving. The previous fix must agree, which rules out a jump. */
+function hasBusLeftDuringGap({ state }: RideUpdate, observation: Observation): boolean {
+  const { previousFix, previousMatch, pattern } = observation;
+  if (state.seenAtStopMs === null || !previousFix || previousMatch.mode !== 'forward') return false;
+  const { progressM: boardM, stop } = pattern.boardStop;
+  if (Math.min(previousMatch.progressM, state.match.progressM) < boardM + BOARDING.distanceM) return false;
+  const minTravelM = getDistanceM(stop, previousFix) - BOARDING.atStopRadiusM - 2 * previousFix.accuracyM;
+  return minTravelM > (SPEED.vehicleMps * (previousFix.timeMs - state.seenAtStopMs)) / SECOND_MS;
 }
 
 /** A rider who was never seen at the stop may be in a car on the way there. */
 function isLeavingBoardStop({ state }: RideUpdate, observation: Observation): boolean {
-  if (state.wasSeenAtStop) return true;
+  if (state.seenAtStopMs !== null) return true;
   const { previousFix, pattern, boardStopDistanceM } = observation;
   if (state.match.progressM > pattern.alightStop.progressM) return false;
-  if (!previousFix) return isAboard(state) && boardStopDistanceM <= TRACKING.startRadiusM;
-  return boardStopDistanceM > getDistanceM(previousFix, pattern.boardStop.stop);
+  if (isAboard(state)) return true;
+  return previousFix !== null && boardStopDistanceM > getDistanceM(previousFix, pattern.boardStop.stop);
 }
 
 /** No stop is counted, and no bell announced, before the bus has left the boarding stop. */
 export function detectDeparture(update: RideUpdate, observation: Observation): void {
   const { state } = update;
-  if (state.journey.departedMs !== null || state.match.mode !== 'forward') return;
+  if (state.journey.departedMs !== null || state.declinedVehicleMs !== null) return;
+  if (state.match.mode !== 'forward') return;
   const hasBusLeft = isAboard(state) ? hasConfirmedBusLeft : hasUnconfirmedBusLeft;
-  if (!hasBusLeft(update, observation) || !isLeavingBoardStop(update, observation)) return;
+  const isSeenLeaving = hasBusLeft(update, observation) && isLeavingBoardStop(update, observation);
+  if (!isSeenLeaving && !hasBusLeftDuringGap(update, observation)) return;
   state.journey.departedMs = update.timeMs;
   if (!isAboard(state)) boardBus(update);
 }

@@ -40,7 +40,7 @@ export function createRideState(plan: RidePlan, nowMs: number): RideState {
     tracker: null,
     match: { patternIndex: 0, mode: 'offRoute', progressM, travelM: 0, cost: 0 },
     hasWaited: false,
-    wasSeenAtStop: false,
+    seenAtStopMs: null,
     declinedVehicleMs: null,
     journey: createJourney(),
   };

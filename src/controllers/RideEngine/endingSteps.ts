@@ -1,6 +1,7 @@
-import { ALIGHTING, TICKS, WALKING } from '../../constants/rideThresholds';
+import { ALIGHTING, SIGNAL, TICKS, WALKING } from '../../constants/rideThresholds';
 import type { RideState } from '../../types/rideEngine';
 import { getDistanceM } from '../../utils/geo';
+import { isSignalWeak } from './rideQueries';
 import { type Observation, raiseAlert, type RideUpdate } from './rideUpdate';
 
 export function wasToldToGetOff({ phase, journey }: RideState): boolean {
@@ -27,8 +28,10 @@ function measureWalk({ state }: RideUpdate, { fix, previousFix, offsetM }: Obser
     journey.walk = null;
   } else if (journey.walk) {
     const elapsedMs = fix.timeMs - previousFix.timeMs;
-    const isWalking = fix.speedMps >= WALKING.minSpeedMps && elapsedMs <= TICKS.pauseMs;
-    journey.walk = { ...journey.walk, durationMs: journey.walk.durationMs + (isWalking ? elapsedMs : 0) };
+    const isWalking = fix.speedMps >= WALKING.minSpeedMps && elapsedMs <= SIGNAL.speedValidityMs;
+    // Standing counts against the walk, so that speed noise during a layover does not add up.
+    const durationMs = Math.max(0, journey.walk.durationMs + (isWalking ? elapsedMs : -elapsedMs));
+    journey.walk = { ...journey.walk, durationMs };
   } else if (offsetM <= WALKING.offsetM + fix.accuracyM) {
     journey.walk = { origin: { lat: fix.lat, lon: fix.lon, progressM: match.progressM }, durationMs: 0 };
   }
@@ -48,24 +51,27 @@ export function detectWalkingAway(update: RideUpdate, observation: Observation):
   if (hasLeftRoute || hasTurnedBack) leaveBus(update);
 }
 
+/** Infinity unless the rider has arrived and may still be aboard. */
+function getArrivalDeadlineMs({ journey: { arrivedMs, hasMissedStop }, outcome }: RideState): number {
+  if (arrivedMs === null || hasMissedStop || outcome !== null) return Infinity;
+  return arrivedMs + ALIGHTING.arrivedTimeoutMs;
+}
+
 /** The timeout waits while fresh fixes show the bus pulling away, which may yet be a missed stop. */
 export function detectArrivalTimeout(update: RideUpdate): void {
   const { state, timeMs } = update;
-  const { arrivedMs, hasMissedStop } = state.journey;
-  if (arrivedMs === null || hasMissedStop || state.outcome !== null) return;
-  const { lastFix, timeoutMs } = state.signal;
-  const isPullingAway =
-    lastFix !== null && timeMs - lastFix.timeMs <= timeoutMs && (lastFix.speedMps ?? 0) > WALKING.maxSpeedMps;
-  if (timeMs - arrivedMs >= ALIGHTING.arrivedTimeoutMs && !isPullingAway) leaveBus(update);
+  const speedMps = state.signal.lastFix?.speedMps ?? 0;
+  const isPullingAway = speedMps > WALKING.maxSpeedMps && !isSignalWeak(state, timeMs);
+  if (timeMs >= getArrivalDeadlineMs(state) && !isPullingAway) leaveBus(update);
 }
 
 /** The first ticks after a suspension can overtake queued fixes that show a missed stop. */
 export function applyTick(update: RideUpdate): void {
   const { state, timeMs } = update;
-  const lastInputMs = Math.max(state.ticks.lastMs, state.signal.lastFix?.timeMs ?? state.startedMs);
-  const isFirstPause =
-    timeMs - lastInputMs > TICKS.pauseMs &&
-    state.ticks.resumedMs < (state.signal.lastFix?.timeMs ?? state.startedMs);
-  state.ticks = { lastMs: timeMs, resumedMs: isFirstPause ? timeMs : state.ticks.resumedMs };
+  const { lastMs, resumedMs } = state.ticks;
+  const wasPaused = timeMs - Math.max(lastMs, state.signal.lastFix?.timeMs ?? lastMs) > TICKS.pauseMs;
+  // The timeout is postponed only once, so that it also fires when all ticks are far apart.
+  const startsCatchUp = wasPaused && resumedMs < getArrivalDeadlineMs(state);
+  state.ticks = { lastMs: timeMs, resumedMs: startsCatchUp ? timeMs : resumedMs };
   if (timeMs - state.ticks.resumedMs >= TICKS.catchUpMs) detectArrivalTimeout(update);
 }

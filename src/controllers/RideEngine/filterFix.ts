@@ -30,9 +30,14 @@ function isReachable(from: Fix, to: Fix): boolean {
   const maxSpeedMps =
     from.speedMps === null || elapsedMs > SIGNAL.speedValidityMs
       ? SIGNAL.maxSpeedMps
-      : Math.max(from.speedMps, to.speedMps ?? 0) + SIGNAL.maxSpeedGainMps;
+      : Math.max(from.speedMps, to.speedMps ?? SIGNAL.assumedSpeedMps) + SIGNAL.maxSpeedGainMps;
   const errorM = 2 * (from.accuracyM + to.accuracyM);
   return getDistanceM(from, to) <= (maxSpeedMps * elapsedMs) / SECOND_MS + errorM;
+}
+
+/** True if `to` follows from `from` rather than from `rival`. */
+function isContinuation(from: Fix, to: Fix, rival: Fix): boolean {
+  return getDistanceM(from, to) < getDistanceM(rival, to) && isReachable(from, to);
 }
 
 /** The mean speed between two fixes, less what position noise could explain. */
@@ -45,14 +50,19 @@ function estimateSpeedMps(samples: Fix[], fix: Fix): number | null {
   const [recent, older] = samples
     .filter(({ timeMs }) => fix.timeMs - timeMs >= SPEED.sampleIntervalMs)
     .reverse();
-  if (fix.speedMps === null) return recent ? deriveSpeedMps(recent, fix) : null;
+  if (fix.speedMps === null) {
+    if (!recent) return null;
+    // Over a few seconds, drift alone can look like a bus, so a longer interval must agree.
+    const isShort = fix.timeMs - recent.timeMs < SPEED.reliableIntervalMs;
+    return Math.min(deriveSpeedMps(recent, fix), deriveSpeedMps(isShort && older ? older : recent, fix));
+  }
   if (!recent || !older || [older, recent, fix].some(({ speedMps }) => speedMps)) return fix.speedMps;
   // Some phones report an unknown speed as 0. Two intervals of movement rule out a single jump.
   return Math.min(deriveSpeedMps(older, recent), deriveSpeedMps(recent, fix), deriveSpeedMps(older, fix));
 }
 
 function acceptFix(signal: Signal, reportedFix: Fix, previousFix: Fix | null): FilterResult {
-  const samples = previousFix ? signal.speedSamples : [];
+  const samples = signal.speedSamples.filter(({ timeMs }) => previousFix && timeMs <= previousFix.timeMs);
   const fix = { ...reportedFix, speedMps: estimateSpeedMps(samples, reportedFix) };
   const isSampleDue = samples.every(({ timeMs }) => fix.timeMs - timeMs >= SPEED.sampleIntervalMs);
   const speedSamples = isSampleDue ? [...samples, reportedFix].slice(-SPEED.sampleCount) : samples;
@@ -75,10 +85,12 @@ export function filterFix(signal: Signal, rawFix: Fix): FilterResult {
 
   // Enough time makes any position reachable, so a fix that stays with the outliers is one of them.
   const isNearOutliers =
-    outliers !== null &&
-    getDistanceM(outliers.lastFix, fix) < getDistanceM(lastFix, fix) &&
-    isReachable({ ...outliers.lastFix, speedMps: null }, fix);
+    outliers !== null && isContinuation({ ...outliers.lastFix, speedMps: null }, fix, lastFix);
   if (!isNearOutliers && isReachable(lastFix, fix)) return acceptFix(signal, fix, lastFix);
+  // A small jump can pass as movement. The next true fix then continues from the fix before it.
+  const earlierFix = signal.speedSamples.filter(({ timeMs }) => timeMs < lastFix.timeMs).pop();
+  if (!isNearOutliers && earlierFix && isContinuation(earlierFix, fix, lastFix))
+    return acceptFix(signal, fix, earlierFix);
   const startMs = isNearOutliers ? outliers.startMs : fix.timeMs;
   if (fix.timeMs - startMs >= SIGNAL.relocationMs) return acceptFix(signal, fix, null);
   return { signal: { ...signal, outliers: { startMs, lastFix: fix } }, accepted: null };

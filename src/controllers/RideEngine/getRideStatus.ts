@@ -15,8 +15,13 @@ import {
 function findNextStop(pattern: PlanPattern, { journey, match }: RideState): Stop | null {
   if (!journey.hasMissedStop) return (getStopsAhead(pattern, journey.passedM)[0] ?? pattern.alightStop).stop;
   // A bus that has left the route will not reach its next stop.
-  if (match.mode !== 'forward') return null;
+  if (journey.hasDrivenOffRoute || match.mode === 'reverse') return null;
   return pattern.laterStops.find(({ progressM }) => progressM >= journey.passedM)?.stop ?? null;
+}
+
+function getStopsLeft(pattern: PlanPattern, { phase, journey }: RideState): number {
+  if (phase === 'arrived' || journey.hasMissedStop) return 0;
+  return phase === 'alight' || journey.ringBellMs !== null ? 1 : countStopsLeft(pattern, journey.passedM);
 }
 
 export function getRideStatus(plan: RidePlan, state: RideState, nowMs: number): RideStatus {
@@ -30,7 +35,7 @@ export function getRideStatus(plan: RidePlan, state: RideState, nowMs: number): 
     isSignalWeak: outcome === null && isSignalWeak(state, nowMs),
     distanceToBoardStopM:
       lastFix && !isAboard(state) ? Math.round(getDistanceM(lastFix, pattern.boardStop.stop)) : null,
-    stopsLeft: phase === 'arrived' || journey.hasMissedStop ? 0 : countStopsLeft(pattern, journey.passedM),
+    stopsLeft: getStopsLeft(pattern, state),
     stopCount: pattern.intermediateStops.length + 1,
     nextStop: findNextStop(pattern, state),
     checkpointId: instructionKind === 'checkpoint' ? (journey.checkpointCard?.checkpointId ?? null) : null,

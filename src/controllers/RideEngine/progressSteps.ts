@@ -7,7 +7,7 @@ import type { Observation, RideUpdate } from './rideUpdate';
 export function advancePassedProgress({ state }: RideUpdate, { fix, previousMatch }: Observation): void {
   const { journey, match } = state;
   const isSamePattern = match.patternIndex === previousMatch.patternIndex;
-  if (match.mode !== 'forward' && isSamePattern) return;
+  if (journey.departedMs === null || (match.mode !== 'forward' && isSamePattern)) return;
   const passedM = getPassedM(match.progressM, fix);
   const isCorrection = !isSamePattern || match.progressM < journey.passedM - TRACKING.correctionM;
   journey.passedM = isCorrection ? passedM : Math.max(journey.passedM, passedM);

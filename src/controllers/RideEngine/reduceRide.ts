@@ -35,6 +35,7 @@ import type { RideUpdate } from './rideUpdate';
 import { trackPosition } from './trackPosition';
 import { detectRejoin, detectWrongBus } from './wrongBusSteps';
 
+// These run on every accepted fix, in order.
 const VEHICLE_STEPS = [
   expireDeclinedVehicle,
   detectReturnToStop,
@@ -42,11 +43,11 @@ const VEHICLE_STEPS = [
   detectRejoin,
   detectDeparture,
   detectWrongBus,
+  advancePassedProgress,
 ];
 
-// A missed stop comes before the alerts that it makes obsolete.
+// These follow once the right bus is under way. A missed stop comes before the alerts that it makes obsolete.
 const JOURNEY_STEPS = [
-  advancePassedProgress,
   detectAlightStopReached,
   detectMissedStop,
   detectCheckpoints,

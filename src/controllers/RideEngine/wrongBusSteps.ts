@@ -22,9 +22,10 @@ function isTravellingInReverse({ state: { match } }: RideUpdate, observation: Ob
 export function detectWrongBus(update: RideUpdate, observation: Observation): void {
   const { state, timeMs } = update;
   const { journey } = state;
-  const canBeOnBus = isAboard(state) || state.wasSeenAtStop;
-  if (!canBeOnBus || journey.isWrongBus || journey.hasMissedStop || state.phase === 'arrived') return;
+  const canBeOnBus = isAboard(state) || state.seenAtStopMs !== null;
+  if (!canBeOnBus) return;
   measureOffRouteTime(update, observation);
+  if (journey.isWrongBus || journey.hasMissedStop || state.phase === 'arrived') return;
   const offRouteMs = timeMs - (journey.offRouteSinceMs ?? timeMs);
   if (offRouteMs < WRONG_BUS.offRouteDurationMs && !isTravellingInReverse(update, observation)) return;
   journey.isWrongBus = true;
@@ -32,9 +33,10 @@ export function detectWrongBus(update: RideUpdate, observation: Observation): vo
   raiseAlert(update, 'wrongBus');
 }
 
-export function detectRejoin(update: RideUpdate, { isSlow }: Observation): void {
+export function detectRejoin(update: RideUpdate, { isVehicleSpeed, pattern }: Observation): void {
   const { journey, match } = update.state;
-  if (!journey.isWrongBus || match.mode !== 'forward' || isSlow) return;
+  const isFollowingRoute = match.mode === 'forward' && match.travelM >= TRACKING.stepM && isVehicleSpeed;
+  if (!journey.isWrongBus || !isFollowingRoute || match.progressM < pattern.boardStop.progressM) return;
   journey.isWrongBus = false;
   raiseAlert(update, 'rejoined');
 }
