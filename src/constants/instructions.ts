@@ -15,6 +15,8 @@ type InstructionContext = {
   busNumber: string;
   busDestination: string;
   minutesLeft: number | null;
+  otherHeadsign: string | null;
+  hasSkippedLateBus: boolean;
 };
 
 type Instruction = {
@@ -25,13 +27,15 @@ type Instruction = {
   getText(context: InstructionContext): InstructionText;
 };
 
-/** Speech is the title, the detail and then `spokenExtras`, each line as a sentence. */
-function createText(title: string, detail: string, ...spokenExtras: string[]): InstructionText {
-  const speech = [title, ...detail.split('\n'), ...spokenExtras]
+function joinSentences(lines: string[]): string {
+  return lines
     .filter((line) => line !== '')
-    .map((line) => (/[.!?…]$/.test(line) ? line : `${line}.`))
+    .map((line) => (/[.:!?…]$/.test(line) ? line : `${line}.`))
     .join(' ');
-  return { title, detail, speech };
+}
+
+function createText(title: string, detail: string, ...spokenExtras: string[]): InstructionText {
+  return { title, detail, speech: joinSentences([title, ...detail.split('\n'), ...spokenExtras]) };
 }
 
 function describeBoardStop({ trip }: InstructionContext): string {
@@ -42,9 +46,24 @@ function describeSign({ busNumber, busDestination }: InstructionContext): string
   return `The sign says ${busNumber} ${busDestination}`.trim();
 }
 
+function describeOtherBus({ otherHeadsign }: InstructionContext): string {
+  return otherHeadsign ? `Do not get on the bus that says ${otherHeadsign}` : '';
+}
+
 function describeCountdown({ minutesLeft }: InstructionContext): string {
   // Past an hour, a count of minutes is hard to take in by ear.
   return minutesLeft && minutesLeft <= 60 ? `It is due in ${formatCount(minutesLeft, 'minute')}` : '';
+}
+
+function createWaitText(context: InstructionContext): InstructionText {
+  return createText(
+    `Wait for bus ${context.busNumber}`,
+    describeBoardStop(context),
+    describeSign(context),
+    describeCountdown(context),
+    describeOtherBus(context),
+    context.hasSkippedLateBus ? 'This is the next bus. If you are worried, tap Help' : '',
+  );
 }
 
 export function formatStopsLeft(stopsLeft: number): string {
@@ -73,13 +92,7 @@ export const INSTRUCTIONS = {
     icon: 'time',
     gradient: 'blue',
     signal: 'step',
-    getText: (context) =>
-      createText(
-        `Wait for bus ${context.busNumber}`,
-        describeBoardStop(context),
-        describeSign(context),
-        describeCountdown(context),
-      ),
+    getText: createWaitText,
   },
   getOnBus: {
     icon: 'bus',
@@ -88,7 +101,11 @@ export const INSTRUCTIONS = {
     getText: (context) => ({
       title: `Get on bus ${context.busNumber}`,
       detail: 'when you see this sign',
-      speech: `Get on bus ${context.busNumber} when you see it. ${describeSign(context)}.`,
+      speech: joinSentences([
+        `Get on bus ${context.busNumber} when you see it`,
+        describeSign(context),
+        describeOtherBus(context),
+      ]),
     }),
   },
   busLate: {

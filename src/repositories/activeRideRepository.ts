@@ -2,14 +2,14 @@ import { z } from 'zod';
 
 import type { RideEvent, SavedTrip } from '../types/records';
 import type { WarnStops } from '../types/ride';
-import type { RidePlan, RideState } from '../types/rideEngine';
+import { type RidePlan, ridePlanSchema, type RideState, rideStateSchema } from '../types/rideEngine';
 import type { KeyValueStorage } from '../types/services';
 import { createSerialQueue } from '../utils/async';
 import { createRecordStore } from './createRecordStore';
 import { rideEventSchema, savedTripSchema } from './recordSchemas';
 
 /** Written once, when the ride starts. */
-export type RideSetup = {
+type RideSetup = {
   id: string;
   trip: SavedTrip;
   plan: RidePlan;
@@ -42,17 +42,14 @@ export type ActiveRideRepository = ReturnType<typeof createActiveRideRepository>
 
 const RECORD_ID = 'current';
 
-export function createActiveRideRepository(
-  storage: KeyValueStorage,
-  engineSchemas: { plan: z.ZodType<RidePlan>; state: z.ZodType<RideState> },
-) {
+export function createActiveRideRepository(storage: KeyValueStorage) {
   const setupStore = createRecordStore<RideSetup>(
     storage,
     'activeRideSetup',
     z.object({
       id: z.string(),
       trip: savedTripSchema,
-      plan: engineSchemas.plan,
+      plan: ridePlanSchema,
       startedAtMs: z.number(),
       intervalS: z.number(),
       warnStops: z.literal([1, 2, 3]),
@@ -64,7 +61,7 @@ export function createActiveRideRepository(
     storage,
     'activeRideProgress',
     z.object({
-      engineState: engineSchemas.state,
+      engineState: rideStateSchema,
       events: z.array(rideEventSchema),
       announcedKeys: z.array(z.string()),
       reachedStopAtMs: z.number().nullable(),

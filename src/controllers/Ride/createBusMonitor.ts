@@ -71,10 +71,15 @@ export function createBusMonitor(services: AppServices, leg: TripLeg, listeners:
     const bus = selectBus(isScheduleExpired ? [] : listDepartures(readyAtMs, nowMs), readyAtMs, nowMs);
     const departure = bus.departure ?? getNextLegDeparture(schedule, leg, nowMs + DEPARTURE_WINDOW_MS);
     const waitMs = departure && Math.max(0, getDepartureTimeMs(departure) - nowMs);
+    const otherHeadsign = findOtherHeadsign(schedule, leg, {
+      startMs: nowMs,
+      endMs: nowMs + DEPARTURE_WINDOW_MS,
+    });
     return {
       departure,
       minutesLeft: waitMs === null ? null : Math.floor(waitMs / MINUTE_MS),
-      otherHeadsign: findOtherHeadsign(schedule, leg, { startMs: nowMs, endMs: nowMs + DEPARTURE_WINDOW_MS }),
+      // A warning against the rider's own sign would contradict the instruction.
+      otherHeadsign: otherHeadsign === departure?.headsign ? null : otherHeadsign,
       hasSkippedLateBus: bus.hasSkippedLateBus,
       isLiveDataMissing: hasFeedFailed || !network.isOnline(),
       isScheduleExpired,

@@ -7,7 +7,6 @@ import type { SavedTrip } from '../../types/records';
 import type { RideController, RideView } from '../../types/rideControllers';
 import type { AppServices } from '../../types/services';
 import { createSerialQueue, runIgnoringErrors } from '../../utils/async';
-import { ridePlanSchema, rideStateSchema } from '../RideEngine/rideSchemas';
 import { callService, queryService } from './callService';
 import type { AlertPlayer } from './createAlertPlayer';
 import { releaseDevice } from './createDeviceMonitor';
@@ -23,14 +22,12 @@ export function createRideController(
 ): RideController {
   const { clock } = services;
   const store = createStore<{ view: RideView | null }>(() => ({ view: null }));
-  const repository = createActiveRideRepository(services.storage, {
-    plan: ridePlanSchema,
-    state: rideStateSchema,
-  });
+  const repository = createActiveRideRepository(services.storage);
   const enqueueOperation = createSerialQueue();
   let session: RideSession | null = null;
   /** False until a read succeeds, because a failed read does not mean that there is no ride. */
   let isStorageRead = false;
+  let unloggedRide: ActiveRide | null = null;
 
   function setView(view: RideView | null): void {
     if (view !== store.getState().view) store.setState({ view });
@@ -55,13 +52,14 @@ export function createRideController(
     await stopping;
   }
 
-  /** If the log cannot be saved, the closed ride stays in storage and the next start of the app retries. */
+  /** If the log cannot be saved, the closed ride is kept, and the next launch or ride retries. */
   async function logRide(ride: ActiveRide): Promise<void> {
     const closedRide = markRideClosed(ride, clock.getNowMs());
     const isStored = await callService(() => repository.saveRide(closedRide));
     const isLogged = await callService(() =>
       rideLogs.saveRideLog(createRideLog(closedRide, services.appVersion)),
     );
+    unloggedRide = isLogged ? null : closedRide;
     if (isLogged || !isStored) await callService(repository.removeRide);
   }
 
@@ -120,6 +118,7 @@ export function createRideController(
       await updateSession();
       if (session && !session.hasEnded()) return;
       const ride = createRide(trip);
+      if (unloggedRide) await logRide(unloggedRide);
       await closeSession();
       pin.lockCaregiverMode();
       isStorageRead = true;
@@ -148,6 +147,7 @@ export function createRideController(
     discardRide: () =>
       enqueueOperation(async () => {
         isStorageRead = true;
+        unloggedRide = null;
         await Promise.all([stopSession(), releaseDevice(services), callService(repository.removeRide)]);
       }),
 

@@ -1,16 +1,19 @@
 import { formatStopsLeft, getWatchdogText } from '../../constants/instructions';
 import { WATCHDOG_DELAY_S } from '../../constants/rideTiming';
+import type { InstructionKind } from '../../types/ride';
 import type { RideView } from '../../types/rideControllers';
 import type { Notifier } from '../../types/services';
 import { callService } from './callService';
 import { isRidingBus } from './ridePhases';
+
+const KINDS_WITH_COUNT: InstructionKind[] = ['stayOnBus', 'checkpoint', 'bellWarning', 'ringBell'];
 
 /** One ride's quiet progress notification and its watchdog. */
 export function createRideNotifier(notifier: Notifier) {
   let progressText: string | null = null;
 
   async function updateProgress({ status, instruction }: RideView): Promise<void> {
-    const hasCount = isRidingBus(status) && status.stopsLeft > 0 && status.instructionKind !== 'wrongBus';
+    const hasCount = KINDS_WITH_COUNT.includes(status.instructionKind);
     const body = hasCount ? formatStopsLeft(status.stopsLeft) : instruction.detail;
     const text = `${instruction.title}\n${body}`;
     if (text === progressText) return;

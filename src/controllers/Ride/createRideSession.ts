@@ -1,4 +1,4 @@
-import { ALERT_GAP_MS, TICK_INTERVAL_MS, WRITE_TIMEOUT_MS } from '../../constants/rideTiming';
+import { ALERT_GAP_MS, TICK_INTERVAL_MS } from '../../constants/rideTiming';
 import type { ActiveRide, ActiveRideRepository, RideProgress } from '../../repositories/activeRideRepository';
 import type { Fix } from '../../types/geo';
 import type { RideEventData } from '../../types/records';
@@ -13,6 +13,7 @@ import type { AlertPlayer } from './createAlertPlayer';
 import { createBusMonitor } from './createBusMonitor';
 import { createDeviceMonitor } from './createDeviceMonitor';
 import { createRideNotifier } from './createRideNotifier';
+import { createRideWriter } from './createRideWriter';
 import { isBeforeBoarding, isRidingBus } from './ridePhases';
 import { createRideEvent, isRideAbandoned, reduceProgress } from './rideProgress';
 import { createRideView, reuseEqualFields } from './rideView';
@@ -38,13 +39,12 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
   const { clock, notifier } = services;
   const { setup } = initialRide;
   let { progress } = initialRide;
-  let lastFix: Fix | null = null;
   let pendingAnnouncement: Announcement | null = null;
   let lastAnnouncementMs = -Infinity;
-  let hasSaveFailed = false;
   let isStopped = false;
 
   const usualHeadsign = getUsualHeadsign(services.schedule, setup.trip);
+  const writer = createRideWriter(repository, clock, publishView);
   const rideNotifier = createRideNotifier(notifier);
   const deviceMonitor = createDeviceMonitor(services, setup.intervalS, () => void processTick());
   const busMonitor = createBusMonitor(services, setup.trip, {
@@ -65,9 +65,14 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
     return progress.endedAtMs !== null;
   }
 
+  /** The last fix that the engine accepted, so never a jump or an inaccurate one. */
+  function getLastFix(): Fix | null {
+    return progress.engineState.signal.lastFix;
+  }
+
   /** Satellite time can run ahead of the phone's clock. */
   function getNowMs(): number {
-    return Math.max(clock.getNowMs(), lastFix?.timeMs ?? 0);
+    return Math.max(clock.getNowMs(), getLastFix()?.timeMs ?? 0);
   }
 
   function updateProgress(changes: Partial<RideProgress>): void {
@@ -77,7 +82,7 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
   function createView(nowMs: number): RideView {
     const status = getRideStatus(setup.plan, progress.engineState, nowMs);
     const warnings = hasEnded() ? [] : deviceMonitor.getWarnings();
-    if (hasSaveFailed && !hasEnded()) warnings.push('saveFailed');
+    if (writer.hasWriteFailed() && !hasEnded()) warnings.push('saveFailed');
     const busWait = isBeforeBoarding(status) ? busMonitor.getBusWait(progress.reachedStopAtMs, nowMs) : null;
     return createRideView({ trip: setup.trip, status, busWait, warnings }, usualHeadsign);
   }
@@ -89,11 +94,15 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
   }
 
   function reduceInput(input: RideInput): RideAlert[] {
+    const previousDepartedMs = progress.engineState.journey.departedMs;
     const result = reduceProgress(getRide(), input, clock.getNowMs());
     progress = result.progress;
-    for (const { kind, timeMs } of result.alerts) {
-      if (kind === 'boarded') updateProgress({ vehicleTripRef: busMonitor.findBoardedTripRef(timeMs) });
-      if (kind === 'wrongBus') updateProgress({ vehicleTripRef: null });
+    // The bus is identified when it moves off, since "I am on the bus" can be tapped for an earlier one.
+    const { departedMs, isWrongBus } = progress.engineState.journey;
+    if (departedMs === null || isWrongBus) {
+      updateProgress({ vehicleTripRef: null });
+    } else if (departedMs !== previousDepartedMs) {
+      updateProgress({ vehicleTripRef: busMonitor.findBoardedTripRef(departedMs) });
     }
     return result.alerts;
   }
@@ -113,16 +122,6 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
     return announcement;
   }
 
-  /** Resolves at once while storage is known to fail, so that no alert waits for it again. */
-  async function saveRide(): Promise<void> {
-    const write = callService(() => repository.saveRide(getRide()), WRITE_TIMEOUT_MS).then((isSaved) => {
-      if (hasSaveFailed !== isSaved) return;
-      hasSaveFailed = !isSaved;
-      publishView();
-    });
-    if (!hasSaveFailed) await write;
-  }
-
   async function raisePendingAnnouncement(): Promise<void> {
     if (!pendingAnnouncement || isStopped) return;
     const { signal, text } = pendingAnnouncement;
@@ -136,7 +135,7 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
   /** The write comes first, so that a restart cannot repeat the alert. */
   async function saveAndAnnounce(announcement: Announcement | null): Promise<void> {
     if (announcement) pendingAnnouncement = announcement;
-    await saveRide();
+    await writer.saveRide(getRide());
     if (announcement && pendingAnnouncement === announcement) await raisePendingAnnouncement();
   }
 
@@ -153,19 +152,21 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
 
   async function processInputs(inputs: RideInput[]): Promise<void> {
     if (isStopped || hasEnded()) return;
-    const nowMs = getNowMs();
+    const previousFix = getLastFix();
     const wasRiding = isRidingBus(view.status);
     const eventCount = progress.events.length;
     const alerts = inputs.flatMap(reduceInput);
+    const nowMs = getNowMs();
     reduceBusDue(nowMs);
     publishView();
 
     const announcement = takeAnnouncement(alerts, nowMs);
     const hasFix = inputs.some(({ type }) => type === 'fix');
+    const hasHealthyFix = getLastFix() !== previousFix && !view.status.isSignalWeak;
     const needsWrite = hasFix || announcement !== null || progress.events.length > eventCount || hasEnded();
     const effects = [
       needsWrite && saveAndAnnounce(announcement),
-      rideNotifier.updateWatchdog(view, wasRiding, hasFix && !view.status.isSignalWeak),
+      rideNotifier.updateWatchdog(view, wasRiding, hasHealthyFix),
     ];
     if (hasEnded()) {
       // iOS can suspend the app once tracking stops, so the last alert goes first.
@@ -186,15 +187,12 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
   return {
     getRide,
     hasEnded,
-    getLastFix: () => lastFix,
+    getLastFix,
 
     async processFixes(fixes: Fix[]): Promise<void> {
       const sortedFixes = [...fixes].sort((a, b) => a.timeMs - b.timeMs);
-      const latestFix = sortedFixes.at(-1);
-      if (latestFix && latestFix.timeMs >= (lastFix?.timeMs ?? 0)) lastFix = latestFix;
       deviceMonitor.recordFix();
       // Timers pause in the background, so the next fix also times out a write that holds an alert back.
-      if (pendingAnnouncement) hasSaveFailed = true;
       await Promise.all([
         raisePendingAnnouncement(),
         hasEnded() ? stopActivity() : processInputs(sortedFixes.map((fix) => ({ type: 'fix', fix }))),
@@ -205,7 +203,7 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
 
     async recordEvent(event: RideEventData): Promise<void> {
       updateProgress({ events: [...progress.events, createRideEvent(event, getNowMs())] });
-      await saveRide();
+      await writer.saveRide(getRide());
     },
 
     /** Shows the ride and, unless it has ended, starts or restarts tracking. */

@@ -19,6 +19,8 @@ export function getInstructionText(
     busNumber: sign.number,
     busDestination: sign.destination,
     minutesLeft: busWait?.minutesLeft ?? null,
+    otherHeadsign: busWait?.otherHeadsign ?? null,
+    hasSkippedLateBus: busWait?.hasSkippedLateBus ?? false,
   });
 }
 
