@@ -1,5 +1,5 @@
 import { createSchedule } from '../../src/controllers/Transit/createSchedule';
-import { isSameStop } from '../../src/controllers/Transit/tripLegs';
+import { isSameStop } from '../../src/controllers/Transit/isSameStop';
 import type { ScheduleAsset } from '../../src/types/scheduleAsset';
 import type { Route, Stop } from '../../src/types/transit';
 
@@ -29,9 +29,11 @@ export function describeChanges(previousAsset: ScheduleAsset, asset: ScheduleAss
 
   const lines = [
     ...createSection('Stops removed since the previous asset', removedStops.map(describeStop)),
-    ...createSection('Stops moved or given another code', changedStops.map(describeStop)),
+    ...createSection('Stops moved, renamed or given another code', changedStops.map(describeStop)),
     ...createSection('Routes removed since the previous asset', removedRoutes.map(describeRoute)),
     ...createSection('Routes given another number', renumberedRoutes.map(describeRoute)),
   ];
-  return lines.length > 0 ? lines : ['No stop or route has been removed or moved since the previous asset.'];
+  return lines.length > 0
+    ? lines
+    : ['No stop or route has been removed or changed since the previous asset.'];
 }

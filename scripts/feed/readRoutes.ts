@@ -2,8 +2,12 @@ import type { Route } from '../../src/types/transit';
 import { ROUTES } from './gtfsTables';
 import { addUniqueRow, type Feed, readTable, RowError } from './readTable';
 
+/** This extended bus type is booked door to door, and has no timetable. */
+const DEMAND_RESPONSE_TYPE = 715;
+
 /** Bus and trolleybus, and the extended types for coach, bus and trolleybus. */
 function isBusRouteType(routeType: number): boolean {
+  if (routeType === DEMAND_RESPONSE_TYPE) return false;
   return [3, 11, 800].includes(routeType) || [2, 7].includes(Math.floor(routeType / 100));
 }
 

@@ -86,7 +86,8 @@ export function readTable<Schema extends z.ZodObject>(
   feed.onProgress(`Reading ${fileName}`);
   try {
     // Values are trimmed, so splitting on LF also reads CRLF and mixed line endings.
-    Papa.parse<string[]>(text, { delimiter: ',', newline: '\n', step: readRow });
+    // Fast mode splits the whole file into lines at once, which raises the peak memory.
+    Papa.parse<string[]>(text, { delimiter: ',', newline: '\n', fastMode: false, step: readRow });
   } catch (error) {
     throw error instanceof RowError ? createRowError(fileName, rowNumber, error.message) : error;
   }

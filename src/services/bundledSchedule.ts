@@ -2,6 +2,6 @@ import { createSchedule } from '../controllers/Transit/createSchedule';
 import type { Schedule } from '../types/transit';
 
 export function loadBundledSchedule(): Schedule {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The type check must pass without this build product.
+  // `require`, because the type check must pass on a clone that lacks this build product.
   return createSchedule(require('../../assets/schedule.json'));
 }

@@ -20,11 +20,9 @@ type Search = TimeRange & { limit: number; matches: Match[] };
 
 function insertMatch(search: Search, match: Match): void {
   const { matches, limit } = search;
-  matches.splice(
-    findLowerBound(matches.length, (index) => getItem(matches, index).timeMs <= match.timeMs),
-    0,
-    match,
-  );
+  let index = matches.length;
+  while (index > 0 && getItem(matches, index - 1).timeMs > match.timeMs) index--;
+  matches.splice(index, 0, match);
   if (matches.length > limit) matches.pop();
   if (matches.length === limit) search.endMs = getItem(matches, limit - 1).timeMs;
 }
@@ -37,14 +35,15 @@ function searchTimetable(
   stopIndex: number,
 ): void {
   const { offsetsS } = pattern;
-  const getTimeMs = (tripIndex: number) =>
-    serviceDay.startMs +
-    (getItem(startsS, tripIndex) + getItem(offsetsS, getItem(offsetIndexes, tripIndex) + stopIndex)) *
-      SECOND_MS;
+  // This is the app's hottest loop, so it avoids a `getItem` call per lookup.
+  const getTimeS = (tripIndex: number) =>
+    (startsS[tripIndex] ?? NaN) + (offsetsS[(offsetIndexes[tripIndex] ?? NaN) + stopIndex] ?? NaN);
 
-  const firstTripIndex = findLowerBound(tripIds.length, (tripIndex) => getTimeMs(tripIndex) < search.startMs);
+  const startS = (search.startMs - serviceDay.startMs) / SECOND_MS;
+  if (getTimeS(tripIds.length - 1) < startS) return;
+  const firstTripIndex = findLowerBound(tripIds.length, (tripIndex) => getTimeS(tripIndex) < startS);
   for (let tripIndex = firstTripIndex; tripIndex < tripIds.length; tripIndex++) {
-    const timeMs = getTimeMs(tripIndex);
+    const timeMs = serviceDay.startMs + getTimeS(tripIndex) * SECOND_MS;
     if (timeMs >= search.endMs) return;
     const tripId = getItem(tripIds, tripIndex);
     insertMatch(search, { timeMs, pattern, stopIndex, tripId, serviceDate: serviceDay.date });

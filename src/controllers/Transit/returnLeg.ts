@@ -8,7 +8,7 @@ const MAX_WALK_M = 500;
 
 // Each drawback of a ride counts as this many more meters of walking.
 const OTHER_ROUTE_COST_M = 150;
-/** The cost of a ride with almost no trips, falling to 0 for the most frequent. */
+/** For a ride with almost no trips. It falls steeply: with half the best ride's trips, a sixteenth is left. */
 const RARE_SERVICE_COST_M = 600;
 /** Keeps a loop from being ridden the long way to save crossing a street. */
 const RIDE_MINUTE_COST_M = 15;

@@ -2,6 +2,7 @@ import type { ScheduleAsset } from '../../types/scheduleAsset';
 import { findLowerBound, getItem } from './collections';
 import {
   CODE_WORD_INDEX,
+  COMPASS_WORDS,
   expandAbbreviation,
   FILLER_WORDS,
   removeFillerWords,
@@ -63,15 +64,22 @@ function rankStops(asset: ScheduleAsset, words: string[], limit: number): number
   return Array.from(new Uint32Array(sortKeys).sort().subarray(0, limit), (key) => key % stopCount);
 }
 
+/** Drops the words that a stop's name may lack: compass points, and a filler word that is still being typed. */
+function removeOptionalWords(words: string[]): string[] {
+  return words.filter((word, index) => {
+    const isPartialFiller =
+      index === words.length - 1 && FILLER_WORDS.some((filler) => filler.startsWith(word));
+    return !isPartialFiller && !COMPASS_WORDS.includes(expandAbbreviation(word));
+  });
+}
+
 /** Finds the stops whose name or code matches every word of `query`, best match first. */
 export function searchStopIndexes(asset: ScheduleAsset, query: string, limit: number): number[] {
   const words = removeFillerWords(splitWords(query));
-  if (words.length === 0 || words.length > MAX_WORD_COUNT) return [];
+  if (words.length > MAX_WORD_COUNT) return [];
 
   const stopIndexes = rankStops(asset, words, limit);
-  const lastWord = getItem(words, words.length - 1);
-  const isTypingFillerWord = FILLER_WORDS.some((fillerWord) => fillerWord.startsWith(lastWord));
-  return stopIndexes.length === 0 && isTypingFillerWord
-    ? rankStops(asset, words.slice(0, -1), limit)
-    : stopIndexes;
+  if (stopIndexes.length > 0) return stopIndexes;
+  const requiredWords = removeOptionalWords(words);
+  return requiredWords.length < words.length ? rankStops(asset, requiredWords, limit) : [];
 }

@@ -4,6 +4,9 @@ export const CODE_WORD_INDEX = -1;
 /** Words that say nothing about which stop is meant. "&" and "@" are dropped as punctuation. */
 export const FILLER_WORDS = ['at', 'and', 'stop'];
 
+/** People write "N State St" for a street that the feed calls "State St". */
+export const COMPASS_WORDS = ['north', 'east', 'south', 'west'];
+
 const FULL_WORDS = new Map(
   Object.entries({
     av: 'avenue',
@@ -63,6 +66,7 @@ export function splitWords(text: string): string[] {
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS_AND_APOSTROPHES, '')
+    .replace(/\bmc\s+/g, 'mc')
     .split(SPACES_AND_PUNCTUATION)
     .filter((word) => word !== '');
 }

@@ -3,20 +3,16 @@ import type {
   LegPattern,
   Pattern,
   Schedule,
-  Stop,
   StopVisit,
   TimeRange,
   TripLeg,
 } from '../../types/transit';
-import { getDistanceM } from '../../utils/geo';
 import { DAY_MS, SECOND_MS } from '../../utils/time';
 import { getItem } from './collections';
 import { compareDepartures } from './formatTransit';
+import { isSameStop } from './isSameStop';
 import { formatIsoDate, getLocalDay, getLookaheadRange } from './serviceCalendar';
 import { getServiceDate } from './tripRef';
-
-/** A stop that has moved farther is outside the 40 m within which a rider counts as being at it. */
-const MAX_STOP_SHIFT_M = 40;
 
 /** A pattern is regular when it has at least this share of the trips of the leg's most frequent one. */
 const REGULAR_TRIP_SHARE = 0.25;
@@ -34,11 +30,6 @@ function findStopIndexes(pattern: Pattern, stopId: string): number[] {
 export function createStopVisit(pattern: Pattern, stopIndex: number): StopVisit {
   const { stop } = getItem(pattern.stops, stopIndex);
   return { ...stop, visitIndex: findStopIndexes(pattern, stop.id).indexOf(stopIndex) };
-}
-
-/** A new name alone does not make another stop: the sign's code and the position identify it. */
-export function isSameStop(savedStop: Stop, stop: Stop): boolean {
-  return savedStop.code === stop.code && getDistanceM(savedStop, stop) <= MAX_STOP_SHIFT_M;
 }
 
 function areLegIdsCurrent(schedule: Schedule, leg: TripLeg): boolean {
@@ -155,7 +146,10 @@ export function getLegDurationMs(schedule: Schedule, leg: TripLeg): number {
   return legPattern ? getRideDurationS(legPattern) * SECOND_MS : 0;
 }
 
-/** The sign of the first bus of the leg's route that leaves the boarding stop in `range` and misses the rider's stop. */
+/**
+ * The sign of the first bus of the leg's route that leaves the boarding stop in `range` and misses the rider's
+ * stop. A sign that the rider's own bus also shows is skipped, since "take it" and "don't take it" would conflict.
+ */
 export function findOtherHeadsign(schedule: Schedule, leg: TripLeg, range: TimeRange): string | null {
   const departures = schedule
     .getPatternsAtStop(leg.boardStop.id)
@@ -166,5 +160,11 @@ export function findOtherHeadsign(schedule: Schedule, leg: TripLeg, range: TimeR
         .filter((boardIndex) => !reachingIndexes.includes(boardIndex))
         .flatMap((boardIndex) => schedule.getPatternDepartures(pattern, boardIndex, range));
     });
-  return departures.sort(compareDepartures)[0]?.headsign ?? null;
+  const ownHeadsigns = findLegPatterns(schedule, leg).map(
+    ({ pattern, boardIndex }) => getItem(pattern.stops, boardIndex).headsign,
+  );
+  return (
+    departures.sort(compareDepartures).find(({ headsign }) => !ownHeadsigns.includes(headsign))?.headsign ??
+    null
+  );
 }
