@@ -1,0 +1,167 @@
+import type { Page } from '@playwright/test';
+
+import type { AppDriver } from '../AppDriver';
+import { test } from '../fixtures';
+import { chooseLeg } from '../flows/createTrip';
+
+const EDIT_BUTTON = /^Edit /;
+
+function scrollToText(page: Page, text: string) {
+  const element = page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  return element.evaluate((node) => node.scrollIntoView({ block: 'start' }));
+}
+
+async function searchStops(app: AppDriver, page: Page, query: string) {
+  await app.pressButton('Add trip');
+  await page.getByRole('textbox', { name: 'Stop name or number' }).fill(query);
+}
+
+async function openManageTrips(app: AppDriver) {
+  await app.openTab('Caregiver');
+  await app.pressButton(/^Trips\./);
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.loadSamples();
+  await app.unlockCaregiverMode();
+});
+
+test('boarding stop: nearby, and on the map', async ({ app, page }) => {
+  await app.pressButton('Add trip');
+  await app.expectText('Stops near you');
+  await app.captureScreen('editor-stop-nearby');
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await app.pressButton('Downtown Station, stop 2101');
+  await app.captureScreen('editor-stop-map');
+});
+
+test('boarding stop: without location or a map', async ({ app, page }) => {
+  await app.setSwitches({ locationPermission: 'blocked', map: 'unavailable' });
+  app.expectedErrorPattern = /map/i;
+  await app.pressButton('Add trip');
+  await app.captureScreen('editor-stop-no-location');
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await app.captureScreen('editor-stop-no-map');
+});
+
+test('boarding stop: search', async ({ app, page }) => {
+  await searchStops(app, page, 'town hall');
+  await app.captureScreen('editor-stop-search');
+  await page.getByRole('textbox').fill('nowhere');
+  await app.captureScreen('editor-stop-no-match');
+});
+
+test('route, and leaving unsaved', async ({ app, page }) => {
+  await searchStops(app, page, '2101');
+  await app.pressButton(/^Downtown Station/);
+  await app.captureScreen('editor-route');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.captureScreen('editor-discard');
+});
+
+test('alighting stop', async ({ app, page }) => {
+  await searchStops(app, page, '2104');
+  await app.pressButton(/^Lake St at Cedar Ave/);
+  await app.pressButton(/^Bus 1,/);
+  await app.captureScreen('editor-alight');
+  await page.getByRole('radio', { name: 'Maple Ave at Poplar St' }).click();
+  await app.pressButton(/^Lake St at Main Ave/);
+  await app.captureScreen('editor-alight-earlier-stop');
+});
+
+test('new trip: missing name, review and the trip home', async ({ app, page }) => {
+  await app.pressButton('Add trip');
+  await chooseLeg(page);
+  await app.pressButton('Next');
+  await app.captureScreen('editor-details-error');
+  await page.getByRole('textbox', { name: 'Trip name' }).fill('Chess club');
+  await app.pressButton('Next');
+  await app.captureScreen('editor-review-new');
+  await app.pressButton('Save trip');
+  await app.captureScreen('editor-return-offer');
+  await app.pressButton('Add the trip home');
+  await app.captureScreen('editor-return-review');
+});
+
+test('details of a saved trip', async ({ app, page }) => {
+  await app.pressButton(EDIT_BUTTON);
+  await app.pressButton(/Name, photos and extras/);
+  await app.captureScreen('editor-details');
+  await scrollToText(page, 'Things to bring');
+  await app.captureScreen('editor-details-packing');
+  await scrollToText(page, 'After the bus');
+  await app.captureScreen('editor-details-arrival');
+});
+
+test('checkpoint list', async ({ app, page }) => {
+  await app.pressButton(EDIT_BUTTON);
+  await app.captureScreen('editor-review');
+  await app.pressButton(/^Move down/);
+  await scrollToText(page, 'Sort by route');
+  await app.captureScreen('editor-checkpoints-out-of-order');
+});
+
+test('repair of a trip', async ({ app, page }) => {
+  await page.evaluate(() => devControls.invalidateFirstTrip());
+  await openManageTrips(app);
+  await app.captureScreen('manage-trips-flagged');
+  await app.pressButton(/^Fix /);
+  await app.captureScreen('editor-repair');
+  await page.getByRole('radio').first().click();
+  await app.pressButton('Next');
+  await app.captureScreen('editor-stale-photo');
+  await app.pressButton(/^No, remove it/);
+  await app.pressButton('Next');
+  await scrollToText(page, 'A checkpoint is off the route');
+  await app.captureScreen('editor-checkpoints-off-route');
+});
+
+test('saved checkpoint', async ({ app, page }) => {
+  await app.pressButton(EDIT_BUTTON);
+  await app.pressButton(/^Checkpoint 1/);
+  await app.captureScreen('checkpoint-position');
+  await scrollToText(page, 'Alert distance');
+  await app.captureScreen('checkpoint-description');
+  await scrollToText(page, 'Which side?');
+  await app.captureScreen('checkpoint-side');
+});
+
+test('new checkpoint', async ({ app, page }) => {
+  await app.pressButton(EDIT_BUTTON);
+  await app.pressButton('Add checkpoint');
+  await app.captureScreen('checkpoint-new');
+  await page.getByTestId('map').click({ position: { x: 12, y: 12 } });
+  await app.captureScreen('checkpoint-off-route');
+  await app.pressButton('Pick a stop');
+  await app.captureScreen('checkpoint-stop-picker');
+  await page.getByRole('button', { name: 'after getting on' }).last().click();
+  await app.captureScreen('checkpoint-after-bell');
+});
+
+test('checkpoint without location or a map', async ({ app }) => {
+  await app.setSwitches({ locationPermission: 'blocked', map: 'unavailable' });
+  app.expectedErrorPattern = /map/i;
+  await app.pressButton(EDIT_BUTTON);
+  await app.pressButton('Add checkpoint');
+  await app.pressButton('Use my position');
+  await app.captureScreen('checkpoint-location-denied');
+});
+
+test('managed trips', async ({ app, page }) => {
+  await openManageTrips(app);
+  await app.captureScreen('manage-trips');
+  await scrollToText(page, 'Add the trip home');
+  await app.captureScreen('manage-trips-without-return');
+  await app.pressButton(/^Delete /);
+  await app.captureScreen('manage-trips-delete');
+});
+
+test('no managed trips', async ({ app, page }) => {
+  await page.evaluate(async () => {
+    const { trips } = devControls.container;
+    for (const { id } of trips.store.getState().trips) await trips.deleteTrip(id);
+  });
+  await openManageTrips(app);
+  await app.captureScreen('manage-trips-empty');
+});

@@ -1,0 +1,72 @@
+import { FlatList } from 'react-native';
+
+import { Button } from '../components/Common/Button';
+import { Header } from '../components/Common/Header';
+import { Screen } from '../components/Common/Screen';
+import { contentStyles, ScrollContent } from '../components/Common/ScrollContent';
+import { StateCard } from '../components/Common/StateCard';
+import { ManagedTripCard } from '../components/ManageTrips/ManagedTripCard';
+import { StepButton } from '../components/TripEditor/StepButton';
+import { useTrips } from '../hooks/useAppData';
+import { useContainer } from '../hooks/useContainer';
+import { useSaveAction } from '../hooks/useSaveAction';
+import { requestConfirmation } from '../stores/dialogStore';
+import type { ScreenProps } from '../types/navigation';
+import type { SavedTrip } from '../types/records';
+import { formatCount } from '../utils/formatCount';
+
+const DELETE_FAILURE = { title: 'The trip was not deleted', message: 'Nothing has changed. Try again.' };
+
+export function ManageTripsScreen({ navigation }: ScreenProps<'ManageTrips'>) {
+  const tripController = useContainer().trips;
+  const trips = useTrips();
+  const { runSave } = useSaveAction(DELETE_FAILURE);
+
+  const findReturnTrip = (trip: SavedTrip) => trips.find(({ outboundTripId }) => outboundTripId === trip.id);
+  const addTrip = () => navigation.navigate('TripEditor', {});
+
+  async function deleteTrip(trip: SavedTrip) {
+    const returnTripNote = findReturnTrip(trip) ? ' Its trip home stays.' : '';
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${trip.name}?`,
+      message: `Its checkpoints and photos are deleted too. This cannot be undone.${returnTripNote}`,
+      confirmLabel: 'Delete trip',
+      cancelLabel: 'Keep trip',
+      isDestructive: true,
+    });
+    if (isConfirmed) await runSave(() => tripController.deleteTrip(trip.id));
+  }
+
+  const header = (
+    <Header title="Manage trips" subtitle={formatCount(trips.length, 'trip')} onBack={navigation.goBack} />
+  );
+
+  if (trips.length === 0) {
+    return (
+      <Screen header={header}>
+        <ScrollContent isCentered>
+          <StateCard icon="bus" title="No trips yet" message="Add a bus trip that the rider takes often.">
+            <Button label="Add trip" icon="add" size="large" onPress={addTrip} />
+          </StateCard>
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} footer={<StepButton label="Add trip" onPress={addTrip} />}>
+      <FlatList
+        data={trips}
+        contentContainerStyle={contentStyles.padded}
+        renderItem={({ item: trip }) => (
+          <ManagedTripCard
+            trip={trip}
+            canAddReturnTrip={trip.outboundTripId === null && !findReturnTrip(trip)}
+            onEdit={() => navigation.navigate('TripEditor', { tripId: trip.id })}
+            onDelete={() => deleteTrip(trip)}
+            onAddReturnTrip={() => navigation.navigate('TripEditor', { outboundTripId: trip.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
