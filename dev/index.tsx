@@ -13,7 +13,6 @@ import { DevRoot } from './menu/DevRoot';
 
 async function startDevEnvironment() {
   const environment = await createDevEnvironment({
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- The type check must pass without this build product.
     schedule: createSchedule(require('./generated/schedule.json')),
     storage: createDeviceStorage(),
     crypto: createDeviceCrypto(),

@@ -10,7 +10,7 @@ import type { Projection } from './mapCamera';
 
 const WATER_COLOR = '#C2DFF5';
 const PARK_COLOR = '#CDE7CD';
-const MAX_LABEL_METERS_PER_POINT = 8;
+const MAX_LABEL_METERS_PER_POINT = 10;
 // A line is drawn when one of its points is this close to the viewport.
 const CULLING_MARGIN = 2000;
 
@@ -73,9 +73,9 @@ export function MapDrawing({ basemap, projection, routeLine, circle, riderPositi
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} aria-hidden>
       {renderLines(basemap.streets, colors.white, streetWidth * 0.7)}
       {renderLines(basemap.busStreets, colors.white, streetWidth * 1.4)}
-      {metersPerPoint < MAX_LABEL_METERS_PER_POINT && basemap.labels.map(renderLabel)}
       <Path d={formatPath(basemap.parks)} fill={PARK_COLOR} />
       <Path d={formatPath(basemap.waters)} fill={WATER_COLOR} />
+      {metersPerPoint < MAX_LABEL_METERS_PER_POINT && basemap.labels.map(renderLabel)}
       {routeLine && renderLines([routeLine], colors.brand, 8)}
       {circle && renderCircle(circle, circle.radiusM / metersPerPoint, colors.brandDisc, colors.brand)}
       {riderPosition && renderCircle(riderPosition, 24, colors.positionHalo)}

@@ -24,7 +24,7 @@ export type Basemap = {
 };
 
 const PARK_INSET_BLOCKS = 0.13;
-const LABEL_SPACING_BLOCKS = 5;
+const LABEL_SPACING_BLOCKS = 4;
 
 // The south-west corner and the size of each park, in blocks.
 const PARKS = [
@@ -40,6 +40,12 @@ const PARKS = [
   [1, -8, 2, 2],
 ] as const;
 
+// The center and the two radii of the bay and of the lake, in blocks.
+const WATERS = [
+  [-12.5, -7, 9.8, 10],
+  [9.2, 1.5, 2.4, 1.7],
+] as const;
+
 function createPark([x, y, width, height]: (typeof PARKS)[number]): Coordinate[] {
   const [west, east] = [x + PARK_INSET_BLOCKS, x + width - PARK_INSET_BLOCKS];
   const [south, north] = [y + PARK_INSET_BLOCKS, y + height - PARK_INSET_BLOCKS];
@@ -52,7 +58,7 @@ function createPark([x, y, width, height]: (typeof PARKS)[number]): Coordinate[]
 }
 
 /** An ellipse with a wavy shore. */
-function createWater([x, y]: GridPoint, radiusX: number, radiusY: number): Coordinate[] {
+function createWater([x, y, radiusX, radiusY]: (typeof WATERS)[number]): Coordinate[] {
   const pointCount = 160;
   return Array.from({ length: pointCount }, (_, index) => {
     const angle = (index / pointCount) * 2 * Math.PI;
@@ -61,9 +67,38 @@ function createWater([x, y]: GridPoint, radiusX: number, radiusY: number): Coord
   });
 }
 
+/** Whether a label here is in town, and at least a block from water and outside the parks. */
+function canShowLabel([x, y]: GridPoint): boolean {
+  const isNearWater = WATERS.some(
+    ([centerX, centerY, radiusX, radiusY]) =>
+      Math.hypot((x - centerX) / (radiusX + 1), (y - centerY) / (radiusY + 1)) < 1,
+  );
+  const isInPark = PARKS.some(
+    ([west, south, width, height]) => x > west && x < west + width && y > south && y < south + height,
+  );
+  return Math.max(x, y) < GRID_MAX && !isNearWater && !isInPark;
+}
+
+function createLabel(text: string, [x, y]: GridPoint, [deltaX, deltaY]: GridPoint): MapLabel[] {
+  if (!canShowLabel([x, y])) return [];
+  return [
+    { text, start: toCoordinate([x - deltaX, y - deltaY]), end: toCoordinate([x + deltaX, y + deltaY]) },
+  ];
+}
+
+/** Each label lies midway between two labelled roads that cross its own, so no two labels overlap. */
+function createLabels(labelledLines: number[]): MapLabel[] {
+  const offset = LABEL_SPACING_BLOCKS / 2;
+  return labelledLines.flatMap((x) =>
+    labelledLines.flatMap((y) => [
+      ...createLabel(getStreetName(y), [x + offset, y], [0.1, 0]),
+      ...createLabel(getAvenueName(x), [x, y + offset], [0, 0.1]),
+    ]),
+  );
+}
+
 function createTownBasemap(busStreets: Coordinate[][]): Basemap {
   const gridLines = Array.from({ length: GRID_MAX - GRID_MIN + 1 }, (_, index) => GRID_MIN + index);
-  const labelPositions = gridLines.filter((line) => (line - 1) % LABEL_SPACING_BLOCKS === 0);
   const createStreet = (...ends: GridPoint[]) => listIntersections(ends).map(toCoordinate);
 
   return {
@@ -72,24 +107,9 @@ function createTownBasemap(busStreets: Coordinate[][]): Basemap {
       createStreet([line, GRID_MIN], [line, GRID_MAX]),
       createStreet([GRID_MIN, line], [GRID_MAX, line]),
     ]),
-    waters: [createWater([-12.5, -7], 9.8, 10), createWater([9.2, 1.5], 2.4, 1.7)],
+    waters: WATERS.map(createWater),
     parks: PARKS.map(createPark),
-    labels: gridLines
-      .filter((line) => line % 2 === 0)
-      .flatMap((line) =>
-        labelPositions.flatMap((position) => [
-          {
-            text: getStreetName(line),
-            start: toCoordinate([position - 2, line]),
-            end: toCoordinate([position - 1, line]),
-          },
-          {
-            text: getAvenueName(line),
-            start: toCoordinate([line, position - 1]),
-            end: toCoordinate([line, position]),
-          },
-        ]),
-      ),
+    labels: createLabels(gridLines.filter((line) => line % LABEL_SPACING_BLOCKS === 0)),
   };
 }
 

@@ -18,7 +18,8 @@ export function fitCamera(focus: Coordinate[], { width, height }: Size): Camera 
   const [west, east] = [Math.min(...lons), Math.max(...lons)];
   const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
   const { kx, ky } = new CheapRuler(center.lat, 'meters');
-  const getInnerLength = (length: number) => Math.max(length - 2 * FIT_PADDING, length / 2);
+  // A hidden screen measures 0 by 0.
+  const getInnerLength = (length: number) => Math.max(length - 2 * FIT_PADDING, length / 2, 1);
   const metersPerPoint = Math.max(
     ((east - west) * kx) / getInnerLength(width),
     ((north - south) * ky) / getInnerLength(height),

@@ -5,6 +5,7 @@ import type { LogEntry } from '../state/devStore';
 
 const LOG_TYPE_LABELS: Record<LogEntry['type'], string> = {
   notification: 'Notification',
+  progress: 'Lock screen',
   call: 'Call',
   text: 'Text',
   share: 'Share',

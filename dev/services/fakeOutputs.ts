@@ -1,12 +1,12 @@
 import { Platform } from 'react-native';
 
-import type { AppLauncher, Clock, FileSharer, Notifier } from '../../src/types/services';
+import type { AppLauncher, Clock, FileSharer, NotificationKind, Notifier } from '../../src/types/services';
 import { SECOND_MS } from '../../src/utils/time';
 import { appendLogEntry, type DevStore, getSwitches, type LogEntry, updateSwitches } from '../state/devStore';
 
-function showNotification(store: DevStore, title: string, body: string): void {
+function showNotification(store: DevStore, kind: NotificationKind, title: string, body: string): void {
   if (getSwitches(store).notifications === 'granted') {
-    appendLogEntry(store, { type: 'notification', title, body });
+    appendLogEntry(store, { type: kind === 'progress' ? 'progress' : 'notification', title, body });
   }
 }
 
@@ -16,8 +16,9 @@ export function createFakeNotifier(store: DevStore, clock: Clock): Notifier {
   // A simulated ride moves the clock through the store, so the store's changes stand in for a timer.
   store.subscribe(({ scheduledNotification }) => {
     if (!scheduledNotification || scheduledNotification.dueMs > clock.getNowMs()) return;
+    const { kind, title, body } = scheduledNotification;
     void cancelScheduledNotification();
-    showNotification(store, scheduledNotification.title, scheduledNotification.body);
+    showNotification(store, kind, title, body);
   });
 
   return {
@@ -28,10 +29,10 @@ export function createFakeNotifier(store: DevStore, clock: Clock): Notifier {
         updateSwitches(store, { notifications: notificationAnswer });
       }
     },
-    sendNotification: async (_kind, title, body) => showNotification(store, title, body),
-    async scheduleNotification(_kind, title, body, delayS) {
+    sendNotification: async (kind, title, body) => showNotification(store, kind, title, body),
+    async scheduleNotification(kind, title, body, delayS) {
       const dueMs = clock.getNowMs() + delayS * SECOND_MS;
-      store.setState({ scheduledNotification: { title, body, dueMs } });
+      store.setState({ scheduledNotification: { kind, title, body, dueMs } });
     },
     cancelScheduledNotification,
     cancelAllNotifications: cancelScheduledNotification,

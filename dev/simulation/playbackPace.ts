@@ -11,10 +11,10 @@ const LATE_BUS_STEP_MS = 30 * SECOND_MS;
 const COUNTDOWN_MS = 70 * SECOND_MS;
 
 // Real time, at normal speed.
-const STEP_DELAY_MS = 450;
+const STEP_DELAY_MS = 550;
 const MAX_BUS_RIDE_MS = 50 * SECOND_MS;
-const READING_TIME_MS = 4 * SECOND_MS;
-const FAST_SPEEDUP = 7;
+const READING_TIME_MS = 5 * SECOND_MS;
+const FAST_SPEEDUP = 6;
 
 /** Crosses a long wait in a few large steps. */
 export function getStepMs({ wait }: RouteFile, dueMs: number, nowMs: number): number {

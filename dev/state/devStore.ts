@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStorage } from '../../src/types/services';
+import type { KeyValueStorage, NotificationKind } from '../../src/types/services';
 import type { Schedule } from '../../src/types/transit';
 import { getPresetTimeMs } from './clockPresets';
 import { DEFAULT_SWITCHES, type DevSwitches } from './devSwitches';
@@ -11,7 +11,8 @@ const LOG_MAX_LENGTH = 200;
 
 /** Something that the app sent out. `title` is the phone number of a call or text, or a share's file name. */
 export type LogEntry = {
-  type: 'notification' | 'call' | 'text' | 'share' | 'settings';
+  /** `progress` is the quiet notification on the lock screen. */
+  type: 'notification' | 'progress' | 'call' | 'text' | 'share' | 'settings';
   title: string;
   body: string;
 };
@@ -33,7 +34,7 @@ export type DevState = {
   feedKey: string;
   rideTiming: RideTiming | null;
   trackingIntervalS: number | null;
-  scheduledNotification: { title: string; body: string; dueMs: number } | null;
+  scheduledNotification: { kind: NotificationKind; title: string; body: string; dueMs: number } | null;
   secureItems: Record<string, string | undefined>;
   photoFiles: string[];
   log: LogEntry[];

@@ -62,6 +62,14 @@ describe('playback', () => {
     expect(ride.store.getState().view.busWait.departure.scheduledAt).toBe('2030-03-05T18:30:00.000Z');
   });
 
+  it('sends an unscheduled bus when none runs until the next day', async () => {
+    const { controls, ride, trips } = await loadSampleEnvironment(schedule);
+    await controls.fixClock('2030-03-05T23:00:00-08:00');
+    await ride.startRide(trips.store.getState().trips.find(({ name }) => name === 'Shopping'));
+    await controls.playRideUntil('offBus');
+    expect(ride.store.getState().view.status.outcome).toBe('arrived');
+  });
+
   it('continues after a reload', async () => {
     const { controls, baseServices } = await startLibraryRide();
     await controls.playRideUntil('ringBell');
