@@ -1,0 +1,40 @@
+import type { PermissionKind } from '../../hooks/Settings/describePermissions';
+import type { IconName } from '../../types/icon';
+
+type PermissionText = {
+  icon: IconName;
+  name: string;
+  benefit: string;
+  explanation: string;
+  /** What to choose in the system prompt, whose wording differs between iOS and Android. */
+  promptAdvice: string;
+  consequence: string;
+};
+
+export const PERMISSION_TEXTS: Record<PermissionKind, PermissionText> = {
+  location: {
+    icon: 'location',
+    name: 'Location',
+    benefit: 'Know when to ring the bell',
+    explanation: 'NextBell follows the bus with the phone’s location.',
+    promptAdvice: 'Choose “While using the app”, and keep “Precise” on.',
+    consequence: 'NextBell cannot guide a ride without it.',
+  },
+  backgroundLocation: {
+    icon: 'phone-portrait',
+    name: 'Location always',
+    benefit: 'Get alerts with the phone in a pocket',
+    explanation: 'NextBell keeps following the bus with the screen off. It does this only during a ride.',
+    promptAdvice: 'Choose “Always” or “Allow all the time”.',
+    consequence: 'The app must stay open during a ride, so the screen stays on.',
+  },
+  notifications: {
+    icon: 'notifications',
+    name: 'Notifications',
+    benefit: 'See the next step on the lock screen',
+    explanation:
+      'NextBell tells you when to ring the bell and when to get off. It sends nothing between rides.',
+    promptAdvice: 'Choose “Allow”.',
+    consequence: 'Alerts still sound and vibrate, but their words show only in the app.',
+  },
+};

@@ -1,0 +1,68 @@
+import { Card } from '../components/Common/Card';
+import { Header } from '../components/Common/Header';
+import { RowContent } from '../components/Common/RowContent';
+import { Screen } from '../components/Common/Screen';
+import { ScrollContent } from '../components/Common/ScrollContent';
+import { ConsentNotice } from '../components/Consent/ConsentNotice';
+import { StepButton } from '../components/TripEditor/StepButton';
+import { colors } from '../constants/theme';
+import { formatAgencyDate } from '../controllers/RideLog/describeRide';
+import { useSchedule, useSetting } from '../hooks/useAppData';
+import { useContainer } from '../hooks/useContainer';
+import { useSaveAction } from '../hooks/useSaveAction';
+import { requestConfirmation } from '../stores/dialogStore';
+import type { ScreenProps } from '../types/navigation';
+
+const WITHDRAW_CONFIRMATION = {
+  title: 'Stop taking part?',
+  message: 'No more rides can be exported. To take back a log that you already shared, ask the researcher.',
+  confirmLabel: 'Yes, stop',
+  cancelLabel: 'Keep taking part',
+};
+
+export function ConsentScreen({ navigation }: ScreenProps<'Consent'>) {
+  const { settings } = useContainer();
+  const schedule = useSchedule();
+  const consentAt = useSetting('consentAt');
+  const studyCode = useSetting('studyCode');
+  const { isSaving, runSave } = useSaveAction();
+  const hasConsent = consentAt !== null;
+
+  async function toggleConsent() {
+    if (hasConsent && !(await requestConfirmation(WITHDRAW_CONFIRMATION))) return;
+    await runSave(() => settings.setConsent(!hasConsent));
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Research study"
+          subtitle={hasConsent ? 'Taking part' : 'Not taking part'}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        <StepButton
+          label={hasConsent ? 'Stop taking part' : 'I agree'}
+          isBusy={isSaving}
+          onPress={toggleConsent}
+        />
+      }
+    >
+      <ScrollContent>
+        {hasConsent && (
+          <Card>
+            <RowContent
+              icon="checkmark"
+              iconColor={colors.green}
+              title={`Agreed on ${formatAgencyDate(schedule, consentAt)}`}
+              detail={`Study code ${studyCode}`}
+            />
+          </Card>
+        )}
+        <ConsentNotice />
+      </ScrollContent>
+    </Screen>
+  );
+}
