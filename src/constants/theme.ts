@@ -2,7 +2,7 @@ export const colors = {
   /** For icons, pins and progress. Text and buttons use `brandStrong`. */
   brand: '#D03F74',
   brandStrong: '#9E1F4F',
-  brandTint: '#FBF0F4',
+  brandTint: '#FDF4F7',
   blue: '#0B50B8',
   blueTint: '#E8F0FC',
   positionBlue: '#3185FC',
@@ -29,8 +29,10 @@ export const colors = {
   strongLightOverlay: 'rgba(255, 255, 255, 0.5)',
   darkOverlay: 'rgba(4, 3, 15, 0.24)',
   brandDisc: 'rgba(208, 63, 116, 0.14)',
-  faintBrandDisc: 'rgba(208, 63, 116, 0.06)',
+  faintBrandDisc: 'rgba(208, 63, 116, 0.04)',
   positionHalo: 'rgba(49, 133, 252, 0.2)',
+  /** Keeps white text at 7:1 over a white photo. */
+  photoShade: 'rgba(4, 3, 15, 0.68)',
   scrim: 'rgba(4, 3, 15, 0.6)',
 } as const;
 
@@ -42,7 +44,7 @@ export const gradients = {
   amber: ['#FFD24D', colors.amber],
   green: [colors.green, colors.greenDark],
   brown: [colors.brown, '#573000'],
-  photoShade: ['rgba(4, 3, 15, 0)', 'rgba(4, 3, 15, 0.72)', 'rgba(4, 3, 15, 0.86)'],
+  photoShade: ['rgba(4, 3, 15, 0)', 'rgba(4, 3, 15, 0.28)', colors.photoShade],
 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;

@@ -46,7 +46,13 @@ type DrawnPictureProps = { subject: PictureSubject };
 /** Fills its parent. Shown where there is no photo. */
 export function DrawnPicture({ subject }: DrawnPictureProps) {
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 360 210" preserveAspectRatio="xMidYMid slice">
+    <Svg
+      testID="drawn-picture"
+      width="100%"
+      height="100%"
+      viewBox="0 0 360 210"
+      preserveAspectRatio="xMidYMid slice"
+    >
       <Rect width={360} height={210} fill={paint.sky} />
       <Ellipse cx={58} cy={44} rx={38} ry={11} fill={paint.cloud} />
       <Ellipse cx={300} cy={32} rx={30} ry={9} fill={paint.cloud} />

@@ -25,6 +25,12 @@ export function Header({ title, subtitle, icon, onBack, action, children }: Head
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactLayout();
   const isCrowded = Boolean(onBack && action);
+  const isSubtitleBelow = isCrowded && isCompact;
+  const subtitleText = subtitle !== undefined && (
+    <AppText variant="caption" color={colors.textSecondary} maxScale={FIXED_BAR_MAX_TEXT_SCALE}>
+      {subtitle}
+    </AppText>
+  );
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
@@ -41,20 +47,17 @@ export function Header({ title, subtitle, icon, onBack, action, children }: Head
               role="heading"
               variant={isCrowded || isCompact ? 'heading' : 'title'}
               color={colors.brandStrong}
-              maxScale={FIXED_BAR_MAX_TEXT_SCALE}
+              maxScale={isCrowded ? 1 : FIXED_BAR_MAX_TEXT_SCALE}
               style={styles.title}
             >
               {title}
             </AppText>
           </View>
-          {subtitle !== undefined && (
-            <AppText variant="caption" color={colors.textSecondary} maxScale={FIXED_BAR_MAX_TEXT_SCALE}>
-              {subtitle}
-            </AppText>
-          )}
+          {!isSubtitleBelow && subtitleText}
         </View>
         {action}
       </View>
+      {isSubtitleBelow && subtitleText}
       {children}
     </View>
   );
@@ -63,7 +66,7 @@ export function Header({ title, subtitle, icon, onBack, action, children }: Head
 const styles = StyleSheet.create({
   header: {
     zIndex: 1,
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
     borderBottomWidth: borderWidths.thin,

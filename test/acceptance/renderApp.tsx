@@ -1,0 +1,110 @@
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { TEST_PIN } from '../../dev/samples/testPin';
+import { App } from '../../src/App';
+import { createAppContainer } from '../../src/createAppContainer';
+import type { HelperDraft, Settings, TripDraft } from '../../src/types/records';
+import type { Schedule } from '../../src/types/transit';
+import { buildHelperDraft } from '../builders/records';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { loadSampleSchedule } from '../fakes/loadSampleSchedule';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+/** Tuesday at 10:00 in the sample town. Every test starts here, on fake timers. */
+export const START_MS = Date.parse('2026-10-06T10:00:00-07:00');
+
+let sampleSchedule: Schedule;
+
+beforeAll(async () => {
+  sampleSchedule = await loadSampleSchedule();
+});
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: START_MS });
+  AppState.currentState = 'active';
+  jest.mocked(AppState.addEventListener).mockClear();
+});
+
+afterEach(() => {
+  cleanup();
+  jest.clearAllTimers();
+});
+
+export function getSampleSchedule() {
+  return sampleSchedule;
+}
+
+export function createServices() {
+  return createFakeServices({ schedule: sampleSchedule });
+}
+
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Starts the app on whatever `services` hold: a fresh install, or a restart. */
+export async function launchApp(services = createServices(), container = createAppContainer(services)) {
+  render(<App container={container} />);
+  await advanceTime();
+  return { services, container };
+}
+
+type AppOptions = {
+  services?: ReturnType<typeof createServices>;
+  trips?: TripDraft[];
+  helpers?: HelperDraft[];
+  settings?: Partial<Settings>;
+  isCaregiverMode?: boolean;
+};
+
+/** Starts the app after first run, with consent, the test PIN and one helper, Maria. */
+export async function renderApp({
+  services = createServices(),
+  trips = [],
+  helpers = [buildHelperDraft()],
+  settings = {},
+  isCaregiverMode = false,
+}: AppOptions = {}) {
+  const container = createAppContainer(services);
+  await container.data.loadData();
+  await container.settings.setConsent(true);
+  await container.settings.updateSettings({ isFirstRunComplete: true, ...settings });
+  const recoveryCode = await container.pin.createPin(TEST_PIN);
+  for (const helper of helpers) await container.helpers.saveHelper(helper);
+  for (const trip of trips) await container.trips.saveTrip(trip);
+  if (isCaregiverMode) await container.pin.unlockWithPin(TEST_PIN);
+  return { ...(await launchApp(services, container)), recoveryCode };
+}
+
+/** Simulates process death: the timers stop, and a new container starts on the same services. */
+export async function restartApp(services: ReturnType<typeof createServices>) {
+  screen.unmount();
+  jest.clearAllTimers();
+  return launchApp(services);
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export async function typeText(label: string | RegExp, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+export async function enterPin(pin = TEST_PIN) {
+  for (const digit of pin) await pressControl(digit);
+}
+
+export async function setAppState(state: 'active' | 'background') {
+  AppState.currentState = state;
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener(state)));
+  await advanceTime();
+}
