@@ -49,7 +49,7 @@ export const STOP_MATCHING = {
 export const TRACKING = {
   /** A fix farther from the shape is not on it. */
   radiusM: 100,
-  /** A fix beyond this multiple of the estimated travel, plus `startRadiusM`, did not follow the shape there. */
+  /** A fix beyond this multiple of the estimated travel, plus `nearOriginM`, did not follow the shape there. */
   maxTravelRatio: 2,
   /** Evidence is counted per step of this length, so the fix rate and standing still add none. */
   stepM: 40,
@@ -81,8 +81,8 @@ export const TRACKING = {
   plausibleCost: 2,
   /** Candidates beyond this cost are dropped. It exceeds the cost of any jump. */
   maxCost: 30,
-  /** A first fix this close to the boarding stop is taken to have come from it. */
-  startRadiusM: 300,
+  /** A fix this close to the tracker's origin, at first the boarding stop, can have come from it. */
+  nearOriginM: 300,
   /** Progress that falls by more than this is a correction, not noise. */
   correctionM: 150,
 } as const;
@@ -113,10 +113,10 @@ export const PASSING = {
   marginM: 12,
   /** The margin grows by this multiple of the fix's accuracy. */
   accuracyRatio: 1.3,
-  /** Added for a standing bus, which may still be serving the stop. It shrinks to 0 at `cruiseMps`. */
-  standingMarginM: 32,
+  /** Added for a slow bus, which may still be pulling in to the stop. */
+  slowMarginM: 25,
   /** A bus that is leaving reaches this speed at about the margin, so the bell is hardly delayed. */
-  cruiseMps: 7,
+  slowMps: 6,
 } as const;
 
 export const ALIGHTING = {

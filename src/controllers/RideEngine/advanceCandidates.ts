@@ -7,8 +7,8 @@ import type { Projection } from './polyline';
 export type Movement = {
   /** In a straight line. */
   distanceM: number;
-  /** What the speed and the elapsed time allow. Null when nothing connects the origin to the fix. */
-  maxTravelM: number | null;
+  /** Estimated from the speed and the elapsed time. Null when nothing connects the origin to the fix. */
+  estimatedTravelM: number | null;
   accuracyM: number;
 };
 
@@ -24,10 +24,10 @@ function getEvidenceWeight({ distanceM }: Movement): number {
 
 /** Following the shape: the advance along it should equal the distance moved. */
 function followShape(from: Candidate, { mode, progressM }: Target, movement: Movement): Candidate | null {
-  const { distanceM, maxTravelM } = movement;
-  if (from.mode !== mode || maxTravelM === null) return null;
+  const { distanceM, estimatedTravelM } = movement;
+  if (from.mode !== mode || estimatedTravelM === null) return null;
   const advanceM = mode === 'forward' ? progressM - from.progressM : from.progressM - progressM;
-  const bendM = advanceM > distanceM ? TRACKING.bendRatio * Math.max(distanceM, maxTravelM) : 0;
+  const bendM = advanceM > distanceM ? TRACKING.bendRatio * Math.max(distanceM, estimatedTravelM) : 0;
   const cost = from.cost + Math.abs(advanceM - distanceM) / (getErrorM(movement) + bendM);
   return { patternIndex: from.patternIndex, mode, progressM, travelM: from.travelM + advanceM, cost };
 }
@@ -105,12 +105,10 @@ export function advanceCandidates(
           return followed && followed.cost <= joined.cost ? followed : joined;
         }),
       );
+      const directionCost = mode === 'reverse' ? TRACKING.reverseCost * getEvidenceWeight(movement) : 0;
       advanced.push({
         ...best,
-        cost:
-          best.cost +
-          offsetCost +
-          (mode === 'reverse' ? TRACKING.reverseCost * getEvidenceWeight(movement) : 0),
+        cost: best.cost + offsetCost + directionCost,
       });
     }
   }

@@ -76,15 +76,16 @@ function isApproachingAlightStop(update: RideUpdate, observation: Observation): 
 /** A bus can reach the stop from a detour, or without the last loop of its shape. */
 function isStandingAtAlightStop(update: RideUpdate, observation: Observation): boolean {
   const { fix, pattern, isSlow } = observation;
+  const { match, journey, tracker } = update.state;
   if (!isSlow || getDistanceM(fix, pattern.alightStop.stop) > ALIGHTING.sameStopDistanceM) return false;
-  const { match, journey } = update.state;
-  if (match.mode === 'offRoute') return match.travelM > TRACKING.radiusM;
+  // The tracker follows only a moving bus off the route, so after a jump its origin is far away.
+  if (!tracker || getDistanceM(tracker.origin, fix) > TRACKING.nearOriginM) return false;
+  if (match.mode === 'offRoute' && match.travelM > TRACKING.radiusM) return true;
   if (journey.ringBellMs === null || getRemainingM(update, observation) > ALIGHTING.maxLoopLengthM)
     return false;
-  // The bus could also be waiting on the way into the loop, unless the fix is clear of that part of the shape.
-  return findProjections(pattern.polyline, fix, TRACKING.shapeErrorM + fix.accuracyM / 2).every(
-    ({ progressM }) => progressM > match.progressM + ALIGHTING.sameStopDistanceM,
-  );
+  // The bus could be waiting on its way into the loop, unless the fix is clear of that part of the shape.
+  const projections = findProjections(pattern.polyline, fix, TRACKING.shapeErrorM + fix.accuracyM / 2);
+  return projections.every(({ progressM }) => progressM > match.progressM + ALIGHTING.sameStopDistanceM);
 }
 
 export function detectGetOff(update: RideUpdate, observation: Observation): void {

@@ -3,6 +3,6 @@ import type { Fix } from '../../types/geo';
 
 /** The progress that is certainly behind a bus that `fix` puts at `progressM`. */
 export function getPassedM(progressM: number, { accuracyM, speedMps }: Fix): number {
-  const slowMarginM = PASSING.standingMarginM * Math.max(0, 1 - (speedMps ?? 0) / PASSING.cruiseMps);
+  const slowMarginM = (speedMps ?? 0) < PASSING.slowMps ? PASSING.slowMarginM : 0;
   return progressM - PASSING.marginM - PASSING.accuracyRatio * accuracyM - slowMarginM;
 }

@@ -61,13 +61,13 @@ export function slicePolyline(polyline: Vertex[], startM: number, endM: number):
  * `alongM` and `acrossM` locate `position` relative to the segment's start and direction.
  */
 function createSegmentMeasurer({ lat, lon }: Coordinate) {
-  const metresPerLon = getDistanceM({ lat, lon: 0 }, { lat, lon: 1 });
-  const metresPerLat = getDistanceM({ lat: lat - 0.5, lon }, { lat: lat + 0.5, lon });
+  const metersPerLon = getDistanceM({ lat, lon: 0 }, { lat, lon: 1 });
+  const metersPerLat = getDistanceM({ lat: lat - 0.5, lon }, { lat: lat + 0.5, lon });
   return function measureSegment(start: Vertex, end: Vertex) {
-    const x = (lon - start.lon) * metresPerLon;
-    const y = (lat - start.lat) * metresPerLat;
-    const segmentX = (end.lon - start.lon) * metresPerLon;
-    const segmentY = (end.lat - start.lat) * metresPerLat;
+    const x = (lon - start.lon) * metersPerLon;
+    const y = (lat - start.lat) * metersPerLat;
+    const segmentX = (end.lon - start.lon) * metersPerLon;
+    const segmentY = (end.lat - start.lat) * metersPerLat;
     const lengthM = Math.hypot(segmentX, segmentY);
     const alongM = (x * segmentX + y * segmentY) / lengthM;
     const acrossM = (x * segmentY - y * segmentX) / lengthM;

@@ -33,8 +33,8 @@ function measureMovement(tracker: Tracker, fix: Fix, previousFix: Fix | null): M
 
   const speedMps = Math.max(TRACKING.typicalSpeedMps, fix.speedMps ?? 0, previousFix?.speedMps ?? 0);
   const travelM = (speedMps * (fix.timeMs - tracker.timeMs)) / SECOND_MS;
-  const isConnected = distanceM <= TRACKING.maxTravelRatio * travelM + TRACKING.startRadiusM;
-  return { distanceM, maxTravelM: isConnected ? travelM : null, accuracyM: fix.accuracyM };
+  const isConnected = distanceM <= TRACKING.maxTravelRatio * travelM + TRACKING.nearOriginM;
+  return { distanceM, estimatedTravelM: isConnected ? travelM : null, accuracyM: fix.accuracyM };
 }
 
 /** Matches an accepted fix to the route, and updates `state.tracker` and `state.match`. */
