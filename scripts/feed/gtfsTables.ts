@@ -7,6 +7,8 @@ import { DAY_MS } from '../../src/utils/time';
 // Each message completes the sentence '<column> is "<value>", expected <message>.'
 
 const text = z.string();
+/** Text that riders see, on one line. */
+const label = z.string().transform((value) => value.replace(/[\s\0]+/g, ' ').trim());
 const id = z.string().min(1, 'a value');
 const integer = z.string().regex(/^\d+$/, 'a non-negative integer').transform(Number);
 const flag = z.enum(['0', '1'], '0 or 1').transform((value) => value === '1');
@@ -73,7 +75,7 @@ export const AGENCY = defineTable('agency.txt', {
 export const STOPS = defineTable('stops.txt', {
   stop_id: id,
   stop_code: text,
-  stop_name: text,
+  stop_name: label,
   stop_lat: createOptionalDegreesSchema(90),
   stop_lon: createOptionalDegreesSchema(180),
   location_type: z.enum(['', '0', '1', '2', '3', '4'], '0 to 4 or blank'),
@@ -83,8 +85,8 @@ export const STOPS = defineTable('stops.txt', {
 
 export const ROUTES = defineTable('routes.txt', {
   route_id: id,
-  route_short_name: text,
-  route_long_name: text,
+  route_short_name: label,
+  route_long_name: label,
   route_type: integer,
   route_color: text,
 });
@@ -93,7 +95,7 @@ export const TRIPS = defineTable('trips.txt', {
   trip_id: id,
   route_id: id,
   service_id: id,
-  trip_headsign: text,
+  trip_headsign: label,
   direction_id: z.enum(['', '0', '1'], '0, 1 or blank'),
   shape_id: text,
 });
@@ -104,7 +106,7 @@ export const STOP_TIMES = defineTable('stop_times.txt', {
   stop_sequence: integer,
   arrival_time: optionalTimeS,
   departure_time: optionalTimeS,
-  stop_headsign: text,
+  stop_headsign: label,
   pickup_type: boardingType,
   drop_off_type: boardingType,
   shape_dist_traveled: optionalDecimal,

@@ -30,7 +30,9 @@ function readText({ files }: Feed, fileName: string): string {
 
 /** Returns the index of each of the schema's columns, or -1 for an absent optional column. */
 function findColumns(schema: z.ZodObject, cells: string[]): [string, number][] {
-  const header = cells.map((cell) => cell.trim());
+  const header = cells.map((cell) => cell.trim().toLowerCase());
+  if (header.some((column) => column.includes('\r')))
+    throw new RowError('lines end in CR, expected LF or CRLF.');
   return Object.entries<z.ZodType>(schema.shape).map(([column, columnSchema]) => {
     const index = header.indexOf(column);
     if (index !== header.lastIndexOf(column)) throw new RowError(`column ${column} appears twice.`);

@@ -18,6 +18,7 @@ describe('a broken row', () => {
     ['stops.txt', 'Main St at Birch', '"Main St at Birch', 'row 4: Quoted field unterminated'],
     ['stops.txt', 'stop_id', 'id', 'row 1: column stop_id is missing'],
     ['stops.txt', 'stop_code', 'stop_name', 'row 1: column stop_name appears twice'],
+    ['stops.txt', /\n/g, '\r', 'row 1: lines end in CR'],
     ['routes.txt', /,/g, ';', 'row 1: column route_id is missing from the comma-separated header'],
     ['routes.txt', '1,Main Street', ',', 'row 2: route_short_name and route_long_name are both blank'],
     ['calendar.txt', '20261231', '20260230', 'row 2: end_date is "20260230", expected a date as YYYYMMDD'],

@@ -44,6 +44,8 @@ describe('file syntax', () => {
         `\uFEFF${mapRows((cells) => cells.map((cell) => `"${cell}"`))(text).replaceAll('\n', '\r\n')}`,
     ],
     ['padded values', mapRows((cells) => cells.map((cell) => ` ${cell} `))],
+    ['an uppercase header', (text) => text.replace(/.*/, (header) => header.toUpperCase())],
+    ['doubled and no-break spaces in names', (text) => text.replaceAll('Main St', 'Main \u00a0St')],
     ['another column order', mapRows((cells) => cells.reverse())],
     ['an unknown column', mapRows((cells) => ['extra', ...cells])],
   ])('compiles the same asset from files with %s', async (_, transform) => {
