@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import type { StepAction } from '../../hooks/Ride/stepActions';
+import { splitStepActions, type StepAction } from '../../hooks/Ride/stepActions';
 import { useStepArea } from '../../hooks/Ride/useStepArea';
 import type { IconName } from '../../types/icon';
-import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
 import { DetailScroll } from './DetailScroll';
+import { InstructionDetail } from './InstructionDetail';
 import { InstructionTitle } from './InstructionTitle';
 import { StepButtons } from './StepButtons';
 import { StepIcon } from './StepIcon';
@@ -34,27 +34,25 @@ export function BannerStep({
   isPressGuarded,
   children,
 }: BannerStepProps) {
-  const { detailVariant, fixedButtonCount, isDense } = useStepArea();
+  const { fixedButtonCount, isDense } = useStepArea();
+  const { fixedActions, scrollingActions } = splitStepActions(actions, fixedButtonCount);
   const hasActions = actions.length > 0;
   const buttonProps = { color: palette.accent, isDisabled: isPressGuarded };
-  const padding = isDense ? spacing.md : spacing.lg;
 
   return (
     <>
       <StepIcon name={icon} palette={palette} />
       <InstructionTitle title={title} color={palette.text} align="center" horizontalInset={0} />
       <DetailScroll key={title} style={styles.scroll} contentContainerStyle={styles.scrollContent}>
-        <AppText variant={detailVariant} color={palette.text} align="center" style={styles.detail}>
-          {detail}
-        </AppText>
-        <Card style={[styles.panel, { padding }, hasActions && styles.panelAboveButtons]}>
+        <InstructionDetail detail={detail} color={palette.text} />
+        <Card style={[styles.panel, isDense && styles.densePadding, hasActions && styles.panelAboveButtons]}>
           {children}
-          <StepButtons actions={actions.slice(fixedButtonCount)} {...buttonProps} />
+          <StepButtons actions={scrollingActions} {...buttonProps} />
         </Card>
       </DetailScroll>
       {hasActions && (
-        <View style={[styles.buttons, { padding }]}>
-          <StepButtons actions={actions.slice(0, fixedButtonCount)} {...buttonProps} />
+        <View style={[styles.buttons, isDense && styles.densePadding]}>
+          <StepButtons actions={fixedActions} {...buttonProps} />
         </View>
       )}
     </>
@@ -64,13 +62,14 @@ export function BannerStep({
 const styles = StyleSheet.create({
   scroll: { marginTop: spacing.sm },
   scrollContent: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
-  detail: { paddingHorizontal: spacing.sm },
   panel: { gap: spacing.sm },
+  densePadding: { padding: spacing.md },
   // The buttons overlap the panel's square end, so that the two read as one card.
   panelAboveButtons: { paddingBottom: radii.panel, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   buttons: {
     gap: spacing.sm,
     marginTop: -radii.panel,
+    padding: spacing.lg,
     borderRadius: radii.panel,
     backgroundColor: colors.white,
   },

@@ -20,6 +20,7 @@ type EndTripButtonProps = { onEndTrip(): void };
 /** A tap shows its hint on the button itself, because a dialog would cover the instruction. */
 export function EndTripButton({ onEndTrip }: EndTripButtonProps) {
   const [isHintShown, setIsHintShown] = useState(false);
+  const [title, caption] = isHintShown ? ['Hold down', 'to end the trip'] : ['End trip', 'Press and hold'];
   const holdProgress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: holdProgress.get() }] }));
   useAnnouncement(
@@ -45,8 +46,7 @@ export function EndTripButton({ onEndTrip }: EndTripButtonProps) {
     <GestureDetector gesture={longPress}>
       <View collapsable={false} style={styles.frame}>
         <Touchable
-          label="End trip"
-          accessibilityHint="Press and hold"
+          label={`${title} ${caption}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => onEndTrip()}
           onPress={() => setIsHintShown(true)}
@@ -54,10 +54,10 @@ export function EndTripButton({ onEndTrip }: EndTripButtonProps) {
         >
           <Animated.View style={[styles.fill, fillStyle]} />
           <AppText variant="label" align="center" maxScale={FIXED_BAR_MAX_TEXT_SCALE}>
-            {isHintShown ? 'Hold longer' : 'End trip'}
+            {title}
           </AppText>
           <AppText variant="caption" align="center" maxScale={1}>
-            {isHintShown ? 'to end the trip' : 'Press and hold'}
+            {caption}
           </AppText>
         </Touchable>
       </View>

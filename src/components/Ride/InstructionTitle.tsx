@@ -4,10 +4,10 @@ import { getScaledTextStyle } from '../../constants/typography';
 import { useStepArea } from '../../hooks/Ride/useStepArea';
 import { useTextScale } from '../../hooks/useTextScale';
 import { AppText } from '../Common/AppText';
-import { fitFontSize } from './fitFontSize';
+import { fitFontSize, getBalancedWidth } from './textFitting';
 
 /** The share of the step's height that the title may take. The rest is for its detail and button. */
-const MAX_HEIGHT_RATIO = 0.3;
+const MAX_HEIGHT_RATIO = 0.26;
 
 type InstructionTitleProps = {
   title: string;
@@ -21,13 +21,14 @@ export function InstructionTitle({ title, color, align, horizontalInset }: Instr
   const { width, height } = useStepArea();
   const preferredStyle = getScaledTextStyle('instruction', useTextScale());
   const lineHeightRatio = preferredStyle.lineHeight / preferredStyle.fontSize;
-  const maxWidth = width - horizontalInset;
+  const availableWidth = width - horizontalInset;
   const fontSize = fitFontSize(title, {
     maxFontSize: preferredStyle.fontSize,
     lineHeightRatio,
-    width: maxWidth,
+    width: availableWidth,
     height: height * MAX_HEIGHT_RATIO,
   });
+  const maxWidth = align === 'center' ? getBalancedWidth(title, fontSize, availableWidth) : availableWidth;
 
   return (
     <AppText
@@ -43,5 +44,5 @@ export function InstructionTitle({ title, color, align, horizontalInset }: Instr
 }
 
 const styles = StyleSheet.create({
-  title: { flexShrink: 0 },
+  title: { alignSelf: 'center' },
 });

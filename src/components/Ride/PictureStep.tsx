@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { circleSizes, colors, radii, spacing } from '../../constants/theme';
-import type { StepAction } from '../../hooks/Ride/stepActions';
+import { splitStepActions, type StepAction } from '../../hooks/Ride/stepActions';
 import { useStepArea } from '../../hooks/Ride/useStepArea';
 import type { IconName } from '../../types/icon';
 import { AppText } from '../Common/AppText';
@@ -43,6 +43,7 @@ export function PictureStep({
   children,
 }: PictureStepProps) {
   const { detailVariant, fixedButtonCount, isDense } = useStepArea();
+  const { fixedActions, scrollingActions } = splitStepActions(actions, fixedButtonCount);
   const align = titleIcon ? 'center' : 'left';
   const horizontalInset = 2 * spacing.lg + (titleIcon ? TITLE_ICON_SIZE + spacing.md : 0);
   const buttonProps = { color: palette.accent, isDisabled: isPressGuarded };
@@ -68,9 +69,9 @@ export function PictureStep({
               {detail}
             </AppText>
             {children}
-            <StepButtons actions={actions.slice(fixedButtonCount)} {...buttonProps} />
+            <StepButtons actions={scrollingActions} {...buttonProps} />
           </DetailScroll>
-          <StepButtons actions={actions.slice(0, fixedButtonCount)} {...buttonProps} />
+          <StepButtons actions={fixedActions} {...buttonProps} />
         </View>
       </View>
       {panel && !isDense && <Card style={styles.panel}>{panel}</Card>}

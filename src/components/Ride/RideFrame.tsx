@@ -9,6 +9,7 @@ import { FIXED_BAR_MAX_TEXT_SCALE } from '../../constants/typography';
 import { useMeasuredSize } from '../../hooks/Ride/useMeasuredSize';
 import { useRideView } from '../../hooks/Ride/useRideView';
 import { StepAreaContext } from '../../hooks/Ride/useStepArea';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { AppText } from '../Common/AppText';
 import { PillButton } from '../Common/PillButton';
 import { RideFooter } from './RideFooter';
@@ -37,6 +38,7 @@ export function RideFrame({
 }: RideFrameProps) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const tripName = useRideView(({ trip }) => trip.name);
   const kind = useRideView(({ status }) => status.instructionKind);
   const palette = paletteOverride ?? getStepPalette(kind);
@@ -56,7 +58,7 @@ export function RideFrame({
           <AppText
             variant="bodyStrong"
             color={palette.text}
-            maxScale={FIXED_BAR_MAX_TEXT_SCALE}
+            maxScale={isCompact ? 1 : FIXED_BAR_MAX_TEXT_SCALE}
             numberOfLines={2}
             style={styles.fill}
           >

@@ -7,7 +7,7 @@ import type { PictureSubject } from '../Common/DrawnPicture';
 import { IconCircle } from '../Common/IconCircle';
 import { Photo } from '../Common/Photo';
 
-const PHOTO_HEIGHT = { min: 72, max: 250 };
+const PHOTO_HEIGHT = { min: 104, max: 250 };
 
 type StepPictureProps = {
   photoFile: string | null;

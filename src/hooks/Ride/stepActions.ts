@@ -2,14 +2,19 @@ import type { IconName } from '../../types/icon';
 import type { Helper, HelpMessageKind } from '../../types/records';
 import type { InstructionKind, RideAction, RidePhase } from '../../types/ride';
 
+/** A longer name would wrap a button over several lines. */
+const MAX_BUTTON_NAME_LENGTH = 14;
+
 export type StepAction = {
   label: string;
-  icon: IconName;
+  icon?: IconName;
   onPress(): void;
   /** `advance` confirms what the instruction asked for; `override` changes the step against it. */
   effect: 'advance' | 'override' | 'contact';
   isFilled: boolean;
   isBusy?: boolean;
+  /** An optional button scrolls with the detail, so that it never takes the main button's position. */
+  isOptional?: boolean;
 };
 
 type StepFacts = {
@@ -51,13 +56,14 @@ function createContactActions(
 ) {
   const help = createAction('Get help', 'hand-left', 'contact', openHelp);
   if (!helper) return { help, call: help, missedStopText: help, arrivalTexts: [] };
+  const name = helper.name.length <= MAX_BUTTON_NAME_LENGTH ? helper.name : 'my helper';
   const createText = (label: string, kind: HelpMessageKind) =>
     createAction(label, 'chatbubble', 'contact', () => textHelper(helper, kind));
   return {
     help,
-    call: createAction(`Call ${helper.name}`, 'call', 'contact', () => callHelper(helper)),
-    missedStopText: createText(`Text ${helper.name}`, 'missedStop'),
-    arrivalTexts: [toOutlined(createText(`Text ${helper.name}: I arrived`, 'arrived'))],
+    call: createAction(`Call ${name}`, 'call', 'contact', () => callHelper(helper)),
+    missedStopText: createText(`Text ${name}`, 'missedStop'),
+    arrivalTexts: [toOutlined(createText(`Text ${name}: I arrived`, 'arrived'))],
   };
 }
 
@@ -71,7 +77,10 @@ export function getStepActions(facts: StepFacts, handlers: StepHandlers): StepAc
   const offBus = createAction('I am off the bus', 'walk', 'advance', () => performAction('confirmOffBus'));
   const createOnBus = (effect: StepAction['effect']) =>
     createAction('I am on the bus', 'bus', effect, () => performAction('confirmOnBus'));
-  const waitingActions = [createOnBus('override'), ...(facts.isBusMissing ? [help] : [])];
+  const waitingActions = [
+    createOnBus('override'),
+    ...(facts.isBusMissing ? [{ ...help, isOptional: true }] : []),
+  ];
   const undoActions = facts.canUndoBoarding
     ? [
         createAction('I am not on the bus', 'close-circle', 'override', () =>
@@ -89,10 +98,11 @@ export function getStepActions(facts: StepFacts, handlers: StepHandlers): StepAc
     case 'getOnBus':
       return [createOnBus('advance')];
     case 'stayOnBus':
-    case 'checkpoint':
     case 'bellWarning':
     case 'ringBell':
       return undoActions;
+    case 'checkpoint':
+      return [];
     case 'getOff':
       // Without fixes the arrival cannot be detected.
       return facts.isSignalWeak ? [offBus] : [];
@@ -113,4 +123,10 @@ export function getStepActions(facts: StepFacts, handlers: StepHandlers): StepAc
       if (facts.phase === 'walkingToStop') return [atStop];
       return facts.phase === 'waiting' ? waitingActions : undoActions;
   }
+}
+
+/** Splits a step's buttons into those that are always in view and those that scroll with its detail. */
+export function splitStepActions(actions: StepAction[], fixedButtonCount: number) {
+  const fixedActions = actions.filter(({ isOptional }) => !isOptional).slice(0, fixedButtonCount);
+  return { fixedActions, scrollingActions: actions.filter((action) => !fixedActions.includes(action)) };
 }

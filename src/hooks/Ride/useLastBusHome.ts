@@ -1,4 +1,4 @@
-import { formatClockTime, getDepartureTimeMs } from '../../controllers/Transit/formatTransit';
+import { formatClockTime, formatDayName, getDepartureTimeMs } from '../../controllers/Transit/formatTransit';
 import { getScheduleValidity } from '../../controllers/Transit/scheduleValidity';
 import { doesLegMatchSchedule, getLastLegDeparture } from '../../controllers/Transit/tripLegs';
 import { MINUTE_MS } from '../../utils/time';
@@ -16,5 +16,9 @@ export function useLastBusHome(): { clockTime: string | null } | null {
   if (getScheduleValidity(schedule, nowMs) === 'expired') return null;
 
   const departure = getLastLegDeparture(schedule, returnTrip, nowMs);
-  return { clockTime: departure && formatClockTime(schedule, getDepartureTimeMs(departure)) };
+  if (!departure) return { clockTime: null };
+  const timeMs = getDepartureTimeMs(departure);
+  const clockTime = formatClockTime(schedule, timeMs);
+  const isAfterMidnight = formatDayName(schedule, timeMs, nowMs) !== null;
+  return { clockTime: isAfterMidnight ? `${clockTime} tonight` : clockTime };
 }

@@ -23,7 +23,7 @@ export function usePracticeActions(state: PracticeState, onFinish: () => void): 
   };
   const missAction: StepAction = {
     label: 'Practice missing the stop',
-    icon: 'alert-circle',
+    isOptional: true,
     isFilled: false,
     effect: 'override',
     onPress: practice.missStop,

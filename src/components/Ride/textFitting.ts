@@ -1,5 +1,6 @@
 const MIN_FONT_SIZE = 20;
 const FONT_SIZE_STEP = 2;
+const WIDTH_STEP = 8;
 
 /** Upper bounds of the bold font's advance widths, in em. Capitals and digits take the default. */
 const GLYPH_WIDTHS_EM: [RegExp, number][] = [
@@ -44,4 +45,14 @@ export function fitFontSize(
     if (countLines(text, width / fontSize) * fontSize * lineHeightRatio <= height) return fontSize;
   }
   return MIN_FONT_SIZE;
+}
+
+/** The narrowest width that adds no line, so that "Stay on / the bus" does not wrap as "Stay on the / bus". */
+export function getBalancedWidth(text: string, fontSize: number, maxWidth: number): number {
+  const lineCount = countLines(text, maxWidth / fontSize);
+  if (lineCount === Infinity) return maxWidth;
+  let width = maxWidth;
+  while (width > WIDTH_STEP && countLines(text, (width - WIDTH_STEP) / fontSize) === lineCount)
+    width -= WIDTH_STEP;
+  return width;
 }
