@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { helperInputSchema } from '../../controllers/Helpers/helperInputSchema';
@@ -17,7 +18,9 @@ function getFormValues({ name, phone, photoFile, isPrimary }: Helper): HelperFor
 
 /** Edits `helper`, or a new helper when it is undefined. */
 export function useHelperForm(helper: Helper | undefined) {
-  const { helpers } = useContainer();
+  const { helpers, services } = useContainer();
+  // A fixed id makes a repeated save update the new helper instead of adding a second one.
+  const [helperId] = useState(() => helper?.id ?? services.crypto.createUuid());
   const { isSaving, runSave } = useSaveAction();
   const form = useForm<HelperFormValues>({
     resolver: zodResolver(helperInputSchema),
@@ -28,7 +31,7 @@ export function useHelperForm(helper: Helper | undefined) {
   async function saveHelper(): Promise<boolean> {
     let isSaved = false;
     await form.handleSubmit(async (values) => {
-      isSaved = await runSave(() => helpers.saveHelper({ ...values, id: helper?.id ?? null }));
+      isSaved = await runSave(() => helpers.saveHelper({ ...values, id: helperId }));
     })();
     return isSaved;
   }

@@ -1,0 +1,18 @@
+import { CITY } from '../../constants/city';
+import { colors } from '../../constants/theme';
+import { useHelperContact } from '../../hooks/Help/useHelperContact';
+import { Button } from '../Common/Button';
+
+export function EmergencyButton() {
+  const { callEmergencyNumber } = useHelperContact();
+  return (
+    <Button
+      label={`Emergency: call ${CITY.emergencyNumber}`}
+      icon="warning"
+      variant="outlined"
+      color={colors.red}
+      size="large"
+      onPress={callEmergencyNumber}
+    />
+  );
+}
