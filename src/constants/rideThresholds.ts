@@ -114,7 +114,7 @@ export const PASSING = {
   /** The margin grows by this multiple of the fix's accuracy. */
   accuracyRatio: 1.3,
   /** Added for a slow bus, which may still be pulling in to the stop. */
-  slowMarginM: 25,
+  slowMarginM: 20,
   /** A bus that is leaving reaches this speed at about the margin, so the bell is hardly delayed. */
   slowMps: 6,
 } as const;

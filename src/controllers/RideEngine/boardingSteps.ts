@@ -1,4 +1,4 @@
-import { BOARDING, SPEED, WALKING } from '../../constants/rideThresholds';
+import { BOARDING, SPEED } from '../../constants/rideThresholds';
 import { getDistanceM } from '../../utils/geo';
 import { SECOND_MS } from '../../utils/time';
 import { createJourney } from './createRideState';
@@ -60,7 +60,7 @@ export function detectStopArrival(update: RideUpdate, { isAtBoardStop }: Observa
 
 /** The rider has said that this is the bus, so it only has to leave the stop. */
 function hasConfirmedBusLeft({ state }: RideUpdate, { fix, previousFix, pattern }: Observation): boolean {
-  const isMoving = Math.max(fix.speedMps ?? 0, previousFix?.speedMps ?? 0) > WALKING.maxSpeedMps;
+  const isMoving = Math.max(fix.speedMps ?? 0, previousFix?.speedMps ?? 0) >= SPEED.slowMps;
   return isMoving && getPassedM(state.match.progressM, fix) > pattern.boardStop.progressM;
 }
 

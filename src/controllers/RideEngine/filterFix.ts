@@ -89,8 +89,9 @@ export function filterFix(signal: Signal, rawFix: Fix): FilterResult {
   if (!isNearOutliers && isReachable(lastFix, fix)) return acceptFix(signal, fix, lastFix);
   // A small jump can pass as movement. The next true fix then continues from the fix before it.
   const earlierFix = signal.speedSamples.filter(({ timeMs }) => timeMs < lastFix.timeMs).pop();
-  if (!isNearOutliers && earlierFix && isContinuation(earlierFix, fix, lastFix))
+  if (!isNearOutliers && earlierFix && isContinuation(earlierFix, fix, lastFix)) {
     return acceptFix(signal, fix, earlierFix);
+  }
   const startMs = isNearOutliers ? outliers.startMs : fix.timeMs;
   if (fix.timeMs - startMs >= SIGNAL.relocationMs) return acceptFix(signal, fix, null);
   return { signal: { ...signal, outliers: { startMs, lastFix: fix } }, accepted: null };

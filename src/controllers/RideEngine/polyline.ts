@@ -36,6 +36,12 @@ function findSegmentIndex(polyline: Vertex[], progressM: number): number {
   return low;
 }
 
+/** The segment to search after `index`. One that is `excessM` outside a radius rules out that much of the polyline. */
+function findNextSegmentIndex(polyline: Vertex[], index: number, excessM: number): number {
+  if (excessM <= 0) return index + 1;
+  return Math.max(index + 1, findSegmentIndex(polyline, getVertex(polyline, index + 1).progressM + excessM));
+}
+
 function interpolateVertex(polyline: Vertex[], progressM: number): Vertex {
   const index = findSegmentIndex(polyline, progressM);
   const start = getVertex(polyline, index);
@@ -93,9 +99,7 @@ export function findProjections(polyline: Vertex[], position: Coordinate, radius
       projections.push({ progressM, offsetM, side: acrossM < 0 ? 'left' : 'right' });
     }
     wasApproaching = ratio === 1;
-    // The polyline needs at least `offsetM - radiusM` of its length to come within the radius.
-    const skipIndex = offsetM > radiusM ? findSegmentIndex(polyline, end.progressM + offsetM - radiusM) : 0;
-    index = Math.max(index + 1, skipIndex);
+    index = findNextSegmentIndex(polyline, index, offsetM - radiusM);
   }
   return projections;
 }
@@ -108,10 +112,12 @@ export function findEntryProgressM(
   fromM: number,
 ): number | null {
   const measureSegment = createSegmentMeasurer(center);
-  for (let index = findSegmentIndex(polyline, fromM); index < polyline.length - 1; index++) {
+  let index = findSegmentIndex(polyline, fromM);
+  while (index < polyline.length - 1) {
     const start = getVertex(polyline, index);
     const end = getVertex(polyline, index + 1);
     const { alongM, acrossM, offsetM } = measureSegment(start, end);
+    index = findNextSegmentIndex(polyline, index, offsetM - radiusM);
     if (offsetM > radiusM) continue;
     const halfChordM = Math.sqrt(radiusM ** 2 - acrossM ** 2);
     const entryM = Math.max(fromM, start.progressM, start.progressM + alongM - halfChordM);

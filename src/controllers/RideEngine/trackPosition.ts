@@ -30,7 +30,6 @@ function pruneCandidates(candidates: Candidate[]): Candidate[] {
 
 function measureMovement(tracker: Tracker, fix: Fix, previousFix: Fix | null): Movement {
   const distanceM = getDistanceM(tracker.origin, fix);
-
   const speedMps = Math.max(TRACKING.typicalSpeedMps, fix.speedMps ?? 0, previousFix?.speedMps ?? 0);
   const travelM = (speedMps * (fix.timeMs - tracker.timeMs)) / SECOND_MS;
   const isConnected = distanceM <= TRACKING.maxTravelRatio * travelM + TRACKING.nearOriginM;
