@@ -3,7 +3,7 @@ import type { DevSwitches } from '../state/devSwitches';
 import type { RouteFile } from './createRouteFile';
 
 /** The dev clock's usual advance in one step. */
-export const STEP_MS = 5 * SECOND_MS;
+const STEP_MS = 5 * SECOND_MS;
 
 const LONG_WAIT_STEP_COUNT = 10;
 const LATE_BUS_STEP_MS = 30 * SECOND_MS;
