@@ -97,6 +97,8 @@ test('details of a saved trip', async ({ app, page }) => {
 test('checkpoint list', async ({ app, page }) => {
   await app.pressButton(EDIT_BUTTON);
   await app.captureScreen('editor-review');
+  await scrollToText(page, 'Checkpoints');
+  await app.captureScreen('editor-checkpoints');
   await app.pressButton(/^Move down/);
   await scrollToText(page, 'Sort by route');
   await app.captureScreen('editor-checkpoints-out-of-order');

@@ -38,7 +38,11 @@ export function ManageTripsScreen({ navigation }: ScreenProps<'ManageTrips'>) {
   }
 
   const header = (
-    <Header title="Manage trips" subtitle={formatCount(trips.length, 'trip')} onBack={navigation.goBack} />
+    <Header
+      title="Manage trips"
+      subtitle={trips.length > 0 ? formatCount(trips.length, 'trip') : undefined}
+      onBack={navigation.goBack}
+    />
   );
 
   if (trips.length === 0) {

@@ -88,7 +88,7 @@ export function CheckpointEditor({ leg, checkpoints, checkpointId }: CheckpointE
             control={control}
             name="description"
             label="Description"
-            placeholder="The red water tower"
+            placeholder="Example: The red water tower"
             hint="The rider sees and hears these words."
             multiline
             submitBehavior="blurAndSubmit"

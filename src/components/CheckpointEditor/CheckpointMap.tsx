@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 
 import { radii } from '../../constants/theme';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { Coordinate } from '../../types/geo';
 import type { MapMarker } from '../../types/services';
 import type { TripLeg } from '../../types/transit';
 import { MapPanel } from '../Common/MapPanel';
 
-const MAP_HEIGHT = 260;
+/** With large text, a lower map leaves room for the error below it. */
+const MAP_HEIGHTS = { regular: 260, compact: 190 };
 
 type CheckpointMapProps = {
   leg: TripLeg;
@@ -19,6 +21,7 @@ type CheckpointMapProps = {
 };
 
 export function CheckpointMap({ leg, line, position, radiusM, focusPosition, onPress }: CheckpointMapProps) {
+  const height = useIsCompactLayout() ? MAP_HEIGHTS.compact : MAP_HEIGHTS.regular;
   const markers: MapMarker[] = [
     { ...leg.boardStop, id: 'boardStop', kind: 'stop', label: `Get on at ${leg.boardStop.name}` },
     { ...leg.alightStop, id: 'alightStop', kind: 'destination', label: `Get off at ${leg.alightStop.name}` },
@@ -33,11 +36,11 @@ export function CheckpointMap({ leg, line, position, radiusM, focusPosition, onP
       routeLine={line}
       circle={position && { ...position, radiusM }}
       onMapPress={onPress}
-      style={styles.map}
+      style={[styles.map, { height }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: MAP_HEIGHT, borderRadius: radii.card },
+  map: { borderRadius: radii.card },
 });

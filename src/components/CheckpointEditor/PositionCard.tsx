@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CHECKPOINT_RADIUS_M } from '../../constants/limits';
 import { spacing } from '../../constants/theme';
 import { describeOffRoute } from '../../controllers/TripEditor/checkpointForm';
 import { findNearestStop, isAfterBell, type LegRoute } from '../../controllers/TripEditor/legRoute';
@@ -29,6 +30,11 @@ type PositionCardProps = {
   onPickStop(): void;
 };
 
+/** Undefined for a position so far from `line` that zooming to it would hide the route. */
+function getFocusPosition(line: Coordinate[], position: Coordinate): Coordinate | undefined {
+  return describeOffRoute(line, position, CHECKPOINT_RADIUS_M.max) ? undefined : position;
+}
+
 export function PositionCard({
   leg,
   route,
@@ -40,12 +46,9 @@ export function PositionCard({
   onPickStop,
 }: PositionCardProps) {
   const { line } = route;
-  // A tap on the map leaves the view alone. A checkpoint that is off the route opens on the whole route.
-  const [focusPosition, setFocusPosition] = useState(() =>
-    position && !describeOffRoute(line, position, radiusM) ? position : undefined,
-  );
+  const [focusPosition, setFocusPosition] = useState(() => position && getFocusPosition(line, position));
   const { status, requestPosition, cancelRequest } = useCurrentPosition((currentPosition) => {
-    setFocusPosition(describeOffRoute(line, currentPosition, radiusM) ? undefined : currentPosition);
+    setFocusPosition(getFocusPosition(line, currentPosition));
     onPositionChange(currentPosition);
   });
 
@@ -55,6 +58,8 @@ export function PositionCard({
 
   function handleMapPress(pressedPosition: Coordinate) {
     cancelRequest();
+    // The first tap zooms in, so that the radius is visible. Later taps leave the view alone.
+    setFocusPosition(focusPosition ?? getFocusPosition(line, pressedPosition));
     onPositionChange(pressedPosition);
   }
 
@@ -79,6 +84,7 @@ export function PositionCard({
         onPress={handleMapPress}
       />
       <FieldError message={error} />
+      <RadiusSlider radiusM={radiusM} onChange={onRadiusChange} />
       {position && isAfterBell(route, { ...position, radiusM }) && (
         <Notice
           icon="notifications"
@@ -97,7 +103,6 @@ export function PositionCard({
         />
       </View>
       {status !== 'idle' && status !== 'locating' && <PositionProblemNotice problem={status} />}
-      <RadiusSlider radiusM={radiusM} onChange={onRadiusChange} />
     </Card>
   );
 }

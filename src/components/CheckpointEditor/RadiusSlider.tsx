@@ -36,7 +36,7 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps) {
         style={styles.slider}
       />
       <AppText variant="caption" color={colors.textSecondary}>
-        The rider is told to look when the bus is this close.
+        The alert comes when the bus is this close.
       </AppText>
     </View>
   );

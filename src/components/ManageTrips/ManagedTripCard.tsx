@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { circleSizes, colors, radii, spacing } from '../../constants/theme';
 import { doesLegMatchSchedule } from '../../controllers/Transit/tripLegs';
 import { useSchedule } from '../../hooks/useAppData';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { SavedTrip } from '../../types/records';
 import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../Common/AppText';
@@ -28,19 +29,21 @@ export function ManagedTripCard({
   onAddReturnTrip,
 }: ManagedTripCardProps) {
   const needsRepair = !doesLegMatchSchedule(useSchedule(), trip);
+  const isCompact = useIsCompactLayout();
   const editLabel = needsRepair ? 'Fix' : 'Edit';
-  const checkpointCount = formatCount(trip.checkpoints.length, 'checkpoint');
+  const checkpointText =
+    trip.checkpoints.length === 0 ? 'No checkpoints' : formatCount(trip.checkpoints.length, 'checkpoint');
 
   return (
     <Card>
-      <View style={styles.titleRow}>
+      <View style={isCompact ? styles.titleColumn : styles.titleRow}>
         <Photo photoFile={trip.destinationPhotoFile} subject="destination" style={styles.photo} />
         <View style={styles.titles}>
           <AppText role="heading" variant="label">
             {trip.name}
           </AppText>
           <AppText variant="caption" color={colors.textSecondary}>
-            {trip.outboundTripId === null ? checkpointCount : `Trip home · ${checkpointCount}`}
+            {trip.outboundTripId === null ? checkpointText : `Trip home · ${checkpointText}`}
           </AppText>
         </View>
       </View>
@@ -75,7 +78,7 @@ export function ManagedTripCard({
         <Button
           label="Add the trip home"
           accessibilityLabel={`Add the trip home from ${trip.name}`}
-          icon="home"
+          icon={isCompact ? undefined : 'home'}
           variant="text"
           onPress={onAddReturnTrip}
           style={styles.returnButton}
@@ -88,7 +91,8 @@ export function ManagedTripCard({
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   photo: { width: circleSizes.xl, height: circleSizes.lg, borderRadius: radii.control },
-  titles: { flex: 1 },
+  titleColumn: { gap: spacing.sm },
+  titles: { flexShrink: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
   returnButton: { backgroundColor: colors.brandTint },

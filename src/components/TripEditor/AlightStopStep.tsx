@@ -14,6 +14,7 @@ import { StopLineRow } from './StopLineRow';
 
 /** More than a screen holds, so that the list is long enough to scroll on its first layout. */
 const INITIAL_ROW_COUNT = 16;
+const LIST_PADDING = spacing.lg;
 
 type AlightStopStepProps = {
   header: ReactNode;
@@ -54,7 +55,8 @@ export function AlightStopStep({
   const headerRowCount = Math.max(0, option.boardIndex - 1);
 
   function scrollPastHeader({ nativeEvent }: LayoutChangeEvent) {
-    listRef.current?.scrollToOffset({ offset: nativeEvent.layout.height, animated: false });
+    if (headerRowCount === 0) return;
+    listRef.current?.scrollToOffset({ offset: LIST_PADDING + nativeEvent.layout.height, animated: false });
   }
 
   function handlePress(stopIndex: number) {
@@ -97,5 +99,5 @@ export function AlightStopStep({
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  list: { padding: spacing.lg },
+  list: { padding: LIST_PADDING },
 });

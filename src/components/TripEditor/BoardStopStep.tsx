@@ -50,13 +50,12 @@ export function BoardStopStep({ header, notice, boardStop, originStop, onConfirm
   const modeControl = (
     <SegmentedControl label="Find a stop" options={MODES} value={mode} onChange={setMode} />
   );
-  const nextButton = selectedStop && <StepButton onPress={() => onConfirm(selectedStop)} />;
 
   if (mode === 'map') {
     const footer = (
       <>
         <MapSelection stop={selectedStop} />
-        {nextButton}
+        <StepButton isDisabled={!selectedStop} onPress={() => selectedStop && onConfirm(selectedStop)} />
       </>
     );
     return (
@@ -80,6 +79,7 @@ export function BoardStopStep({ header, notice, boardStop, originStop, onConfirm
         label="Stop name or number"
         value={query}
         onChangeText={setQuery}
+        placeholder="Example: Main and 1st"
         autoCorrect={false}
         autoCapitalize="none"
         clearButtonMode="while-editing"
@@ -95,8 +95,11 @@ export function BoardStopStep({ header, notice, boardStop, originStop, onConfirm
   const blankQueryState = isLocating ? EMPTY_STATES.locating : EMPTY_STATES.noOrigin;
 
   return (
-    // While searching, the selected stop may not be in the list, so Next would be a blind choice.
-    <Screen header={header} footer={!isSearching && selectedStop === boardStop && nextButton}>
+    // While searching, `boardStop` may not be in the list, so Next would be a blind choice.
+    <Screen
+      header={header}
+      footer={!isSearching && boardStop && <StepButton onPress={() => onConfirm(boardStop)} />}
+    >
       <FlatList
         data={stops}
         keyboardShouldPersistTaps="handled"

@@ -58,9 +58,10 @@ export function CheckpointRow({
         >
           <Photo photoFile={photoFile} subject="landmark" style={styles.photo} />
           <View style={styles.texts}>
+            <AppText variant="captionStrong" color={colors.brandStrong}>{`Checkpoint ${index + 1}`}</AppText>
             <AppText variant="bodyStrong">{description}</AppText>
             <AppText variant="caption" color={colors.textSecondary}>
-              {`${index + 1} of ${checkpointCount} · on the ${side}`}
+              {`On the ${side}`}
             </AppText>
             {problem && <Chip label={PROBLEM_LABELS[problem]} tone="notice" icon="warning" />}
           </View>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
-import { colors } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import {
   createStopPhoto,
   findStaleStopPhotos,
@@ -50,13 +51,13 @@ export function DetailsStep({ header, form, leg, onNext }: DetailsStepProps) {
             control={control}
             name="name"
             label="Trip name"
-            placeholder="Library"
+            placeholder="Example: Library"
             hint="Use the word the rider uses for this place."
             autoCapitalize="words"
             returnKeyType="done"
           />
         </Card>
-        <Card>
+        <Card style={styles.photos}>
           <SectionTitle icon="camera" title="Photos" hint="Optional. They show the rider what to look for." />
           <PhotoField
             label="Destination photo"
@@ -100,7 +101,7 @@ export function DetailsStep({ header, form, leg, onNext }: DetailsStepProps) {
             control={control}
             name="arrivalInstruction"
             label="What to do next"
-            placeholder="Go in the blue door"
+            placeholder="Example: Go in the blue door"
             multiline
             submitBehavior="blurAndSubmit"
             returnKeyType="done"
@@ -115,3 +116,7 @@ export function DetailsStep({ header, form, leg, onNext }: DetailsStepProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  photos: { gap: spacing.xl },
+});

@@ -18,12 +18,12 @@ export function MapSelection({ stop }: MapSelectionProps) {
   return (
     <View accessible>
       <AppText variant="label" maxScale={FIXED_BAR_MAX_TEXT_SCALE}>
-        {stop?.name ?? 'Tap a stop'}
+        {stop?.name ?? 'No stop chosen yet'}
       </AppText>
       <AppText variant="caption" color={colors.textSecondary} maxScale={FIXED_BAR_MAX_TEXT_SCALE}>
         {stop
           ? `Stop ${stop.code} · ${describeStopDirection(schedule, stop.id)}`
-          : 'Move the map to see more.'}
+          : 'Choose one on the map or with Search.'}
       </AppText>
     </View>
   );

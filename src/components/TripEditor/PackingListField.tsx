@@ -2,11 +2,13 @@ import { useFieldArray, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { PACKING_ITEM_MAX_COUNT } from '../../constants/limits';
-import { colors, spacing } from '../../constants/theme';
+import { colors, radii, spacing, targetSizes } from '../../constants/theme';
 import type { TripDetails } from '../../controllers/TripEditor/tripDetails';
 import { AppText } from '../Common/AppText';
 import { Button } from '../Common/Button';
 import { FormTextField } from '../Common/FormTextField';
+import { Icon } from '../Common/Icon';
+import { Touchable } from '../Common/Touchable';
 
 type PackingListFieldProps = { control: Control<TripDetails> };
 
@@ -18,22 +20,22 @@ export function PackingListField({ control }: PackingListFieldProps) {
     <>
       {fields.map((field, index) => (
         <View key={field.id} style={styles.item}>
-          <FormTextField
-            control={control}
-            name={`packingItems.${index}.text`}
-            label={`Thing ${index + 1}`}
-            placeholder={index === 0 ? 'Bus pass' : undefined}
-            returnKeyType="done"
-          />
-          <Button
-            label="Remove"
-            accessibilityLabel={`Remove thing ${index + 1}`}
-            icon="trash"
-            variant="text"
-            color={colors.red}
+          <View style={styles.field}>
+            <FormTextField
+              control={control}
+              name={`packingItems.${index}.text`}
+              label={`Thing ${index + 1}`}
+              placeholder={index === 0 ? 'Example: Bus pass' : undefined}
+              returnKeyType="done"
+            />
+          </View>
+          <Touchable
+            label={`Remove thing ${index + 1}`}
             onPress={() => remove(index)}
             style={styles.removeButton}
-          />
+          >
+            <Icon name="trash" color={colors.red} />
+          </Touchable>
         </View>
       ))}
       {fields.length < PACKING_ITEM_MAX_COUNT ? (
@@ -48,6 +50,13 @@ export function PackingListField({ control }: PackingListFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  item: { marginBottom: -spacing.sm },
-  removeButton: { alignSelf: 'flex-end' },
+  item: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  field: { flex: 1 },
+  removeButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: targetSizes.field,
+    borderRadius: radii.control,
+    backgroundColor: colors.redTint,
+  },
 });

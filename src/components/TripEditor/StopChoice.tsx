@@ -28,6 +28,9 @@ export function StopChoice({ stop, isSelected, onPress }: StopChoiceProps) {
       </AppText>
       {routes.length > 0 && (
         <View style={styles.badges}>
+          <AppText variant="caption" color={colors.textSecondary}>
+            Bus
+          </AppText>
           {routes.map(({ id, shortName }) => (
             <RouteBadge key={id} routeId={id} number={shortName} />
           ))}
@@ -38,5 +41,11 @@ export function StopChoice({ stop, isSelected, onPress }: StopChoiceProps) {
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
 });
