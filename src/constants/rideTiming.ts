@@ -3,6 +3,9 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time';
 export const FIX_INTERVAL_S = { standard: 5, batterySaver: 15 };
 export const TICK_INTERVAL_MS = SECOND_MS;
 
+/** Satellite time and the phone's clock differ by seconds. A larger lead means that one of them is wrong. */
+export const MAX_FIX_LEAD_MS = 30 * SECOND_MS;
+
 /** Six missed fixes in battery saver, and about the time that a bus takes to pass two stops. */
 export const WATCHDOG_DELAY_S = 90;
 

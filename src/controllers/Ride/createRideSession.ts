@@ -14,6 +14,7 @@ import { createBusMonitor } from './createBusMonitor';
 import { createDeviceMonitor } from './createDeviceMonitor';
 import { createRideNotifier } from './createRideNotifier';
 import { createRideWriter } from './createRideWriter';
+import { normalizeFixTimes } from './normalizeFixTimes';
 import { isBeforeBoarding, isRidingBus } from './ridePhases';
 import { createRideEvent, isRideAbandoned, reduceProgress } from './rideProgress';
 import { createRideView, reuseEqualFields } from './rideView';
@@ -190,7 +191,7 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
     getLastFix,
 
     async processFixes(fixes: Fix[]): Promise<void> {
-      const sortedFixes = [...fixes].sort((a, b) => a.timeMs - b.timeMs);
+      const sortedFixes = normalizeFixTimes(fixes, clock.getNowMs());
       deviceMonitor.recordFix();
       // Timers pause in the background, so the next fix also times out a write that holds an alert back.
       await Promise.all([

@@ -192,6 +192,7 @@ describe('slow services', () => {
     await harness.boardBus();
     harness.soundPlayer.playSound = neverResolve;
     const fixes = harness.path.buildDriveFixes(200, harness.path.getStopM(1) + 120);
+    jest.setSystemTime(fixes.at(-1).timeMs);
     await harness.locationSource.emitFixes(fixes);
     expect(harness.getKind()).toBe('ringBell');
   });

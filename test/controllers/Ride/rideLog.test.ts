@@ -13,7 +13,9 @@ describe('the ride log', () => {
   it('holds every event of a ride that arrives in one batch', async () => {
     const harness = await createHarness({ settings: { warnStops: 2 }, checkpointsM: [500] });
     await harness.startAtStop();
-    await harness.locationSource.emitFixes(harness.path.buildDriveFixes(0, harness.path.lengthM));
+    const fixes = harness.path.buildDriveFixes(0, harness.path.lengthM);
+    jest.setSystemTime(fixes.at(-1).timeMs);
+    await harness.locationSource.emitFixes(fixes);
     const [rideLog] = await closeAndLoadLogs(harness);
     expect(listDetails(rideLog)).toEqual([
       'walkingToStop',
