@@ -1,5 +1,5 @@
 import { getContrast, mix, parseToRgba, rgba } from 'color2k';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { colors, gradients } from '../../src/constants/theme';
 import { getBadgeColors } from '../../src/utils/badgeColors';
