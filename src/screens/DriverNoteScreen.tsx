@@ -74,7 +74,12 @@ export function DriverNoteScreen({ navigation }: ScreenProps<'DriverNote'>) {
         <AppText role="heading" variant="label">
           What the driver sees
         </AppText>
-        <DriverCard request={getDriverRequest(previewTrip)} note={note.trim()} helper={helper} />
+        <DriverCard
+          request={getDriverRequest(previewTrip)}
+          note={note.trim()}
+          helper={helper}
+          size="preview"
+        />
       </ScrollContent>
     </Screen>
   );

@@ -41,7 +41,7 @@ export function HelpersScreen({ navigation }: ScreenProps<'Helpers'>) {
           <HelperRow
             key={helper.id}
             helper={helper}
-            onPress={() => navigation.navigate('HelperEditor', { helperId: helper.id })}
+            onEdit={() => navigation.navigate('HelperEditor', { helperId: helper.id })}
           />
         ))}
         {isFull && (

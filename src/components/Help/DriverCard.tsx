@@ -11,22 +11,29 @@ import { Photo } from '../Common/Photo';
 import { fitFontSize } from '../Ride/textFitting';
 
 // The driver reads the card, so its size follows the screen and not the rider's text size setting.
-const REQUEST_TEXT = { maxFontSize: 64, lineHeightRatio: 1.1, maxHeightRatio: 0.38 };
+const REQUEST_TEXT = { maxFontSize: 64, lineHeightRatio: 1.1 };
+/** The share of the window's height that the request may take. */
+const REQUEST_HEIGHT_RATIOS = { fullScreen: 0.38, preview: 0.12 };
 const PHOTO_MIN_HEIGHT = 72;
 /** The page margin and the card's padding, on both sides. */
 const HORIZONTAL_INSET = 4 * spacing.lg;
 
-type DriverCardProps = { request: DriverRequest; note: string; helper: Helper | undefined };
+type DriverCardProps = {
+  request: DriverRequest;
+  note: string;
+  helper: Helper | undefined;
+  size?: keyof typeof REQUEST_HEIGHT_RATIOS;
+};
 
-export function DriverCard({ request: { text, stop }, note, helper }: DriverCardProps) {
+export function DriverCard({ request: { text, stop }, note, helper, size = 'fullScreen' }: DriverCardProps) {
   const { width, height } = useWindowDimensions();
   const maxScale = useIsCompactLayout() ? 1 : FIXED_BAR_MAX_TEXT_SCALE;
-  const { maxFontSize, lineHeightRatio, maxHeightRatio } = REQUEST_TEXT;
+  const { maxFontSize, lineHeightRatio } = REQUEST_TEXT;
   const fontSize = fitFontSize(stop ? `${text} ${stop.name}` : text, {
     maxFontSize,
     lineHeightRatio,
     width: width - HORIZONTAL_INSET,
-    height: height * maxHeightRatio,
+    height: height * REQUEST_HEIGHT_RATIOS[size],
   });
   const requestStyle = { fontSize, lineHeight: Math.round(fontSize * lineHeightRatio) };
 

@@ -16,13 +16,7 @@ export function HelpHost() {
 
   if (!isOpen) return null;
   return (
-    <View
-      role="dialog"
-      aria-label="Help"
-      aria-modal
-      onAccessibilityEscape={closeHelp}
-      style={StyleSheet.absoluteFill}
-    >
+    <View role="dialog" aria-label="Help" onAccessibilityEscape={closeHelp} style={StyleSheet.absoluteFill}>
       <ErrorBoundary FallbackComponent={HelpFallback}>
         <HelpViews />
       </ErrorBoundary>

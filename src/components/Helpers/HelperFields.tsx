@@ -31,7 +31,7 @@ export function HelperFields({ form }: HelperFieldsProps) {
         control={control}
         name="phone"
         label="Phone number"
-        hint="A phone that gets texts. Include the area code."
+        hint="Use a phone that gets texts."
         inputMode="tel"
         returnKeyType="done"
       />

@@ -1,35 +1,34 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
 import { formatPhone } from '../../controllers/Helpers/phoneNumbers';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { Helper } from '../../types/records';
 import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
-import { Icon } from '../Common/Icon';
-import { Touchable } from '../Common/Touchable';
+import { PillButton } from '../Common/PillButton';
 import { HelperSummary } from './HelperSummary';
 
-type HelperRowProps = { helper: Helper; onPress(): void };
+type HelperRowProps = { helper: Helper; onEdit(): void };
 
-export function HelperRow({ helper, onPress }: HelperRowProps) {
-  const phone = formatPhone(helper.phone);
+export function HelperRow({ helper, onEdit }: HelperRowProps) {
+  const isCompact = useIsCompactLayout();
   return (
-    <Touchable
-      label={`Edit ${helper.name}, ${phone}${helper.isPrimary ? ', main helper' : ''}`}
-      onPress={onPress}
-    >
-      <Card style={styles.card}>
+    <Card style={[styles.card, !isCompact && styles.row]}>
+      <View accessible style={!isCompact && styles.summary}>
         <HelperSummary helper={helper}>
           <AppText variant="caption" color={colors.textSecondary}>
-            {phone}
+            {formatPhone(helper.phone)}
           </AppText>
         </HelperSummary>
-        <Icon name="chevron-forward" color={colors.textSecondary} />
-      </Card>
-    </Touchable>
+      </View>
+      <PillButton label="Edit" accessibilityLabel={`Edit ${helper.name}`} icon="pencil" onPress={onEdit} />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
+  card: { gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1 },
 });

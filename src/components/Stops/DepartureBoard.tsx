@@ -69,5 +69,5 @@ export function DepartureBoard({ stop }: DepartureBoardProps) {
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.sm },
   item: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-  card: { paddingVertical: spacing.md },
+  card: { padding: spacing.md },
 });

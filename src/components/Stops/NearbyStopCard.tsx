@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { borderWidths, colors, spacing } from '../../constants/theme';
 import {
@@ -8,12 +7,9 @@ import {
   type FeedSnapshot,
 } from '../../controllers/Stops/departureBoard';
 import { describeDeparture, describeNoDepartures } from '../../controllers/Stops/describeDeparture';
-import { describeStopDirection } from '../../controllers/Transit/boardingOptions';
-import { getWalkMinutes } from '../../controllers/Transit/formatTransit';
 import { useBoardClock } from '../../hooks/Stops/useBoardClock';
 import { useSchedule } from '../../hooks/useAppData';
 import type { NearbyStop } from '../../types/transit';
-import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
 import { Touchable } from '../Common/Touchable';
@@ -25,38 +21,38 @@ type NearbyStopCardProps = NearbyStop & { snapshot: FeedSnapshot | null; onPress
 export function NearbyStopCard({ stop, distanceM, snapshot, onPress }: NearbyStopCardProps) {
   const schedule = useSchedule();
   const { nowMs, isScheduleExpired } = useBoardClock();
-  const direction = useMemo(() => describeStopDirection(schedule, stop.id), [schedule, stop.id]);
-  const walkMinutes = getWalkMinutes(distanceM);
-
   const departures = isScheduleExpired ? [] : selectNextDepartures(schedule, snapshot, stop.id, nowMs);
-  const rows = departures.map((departure) => ({
-    key: getDepartureKey(departure),
-    text: describeDeparture(schedule, departure, nowMs),
-  }));
-  const emptyMessage =
-    rows.length === 0 && !isScheduleExpired ? describeNoDepartures(schedule, stop.id) : null;
-  const label = [
-    `${stop.name}, stop ${stop.code}, ${direction}, ${formatCount(walkMinutes, 'minute')} away.`,
-    emptyMessage ?? rows.map(({ text }) => text.sentence).join(' '),
-  ].join(' ');
 
   return (
-    <Touchable label={label} onPress={onPress} style={styles.target}>
-      <Card style={styles.card}>
-        <StopHeading name={stop.name} detail={`Stop ${stop.code} · ${direction}`} walkMinutes={walkMinutes} />
-        {rows.map(({ key, text }) => (
-          <View key={key} style={styles.row}>
+    <Card testID="stop-card" style={styles.card}>
+      <StopHeading stop={stop} distanceM={distanceM} onPress={onPress} />
+      {departures.map((departure) => {
+        const text = describeDeparture(schedule, departure, nowMs);
+        return (
+          <Touchable
+            key={getDepartureKey(departure)}
+            label={text.sentence}
+            onPress={onPress}
+            style={styles.row}
+          >
             <DepartureRow {...text} />
-          </View>
-        ))}
-        {emptyMessage !== null && <AppText style={styles.row}>{emptyMessage}</AppText>}
-      </Card>
-    </Touchable>
+          </Touchable>
+        );
+      })}
+      {departures.length === 0 && !isScheduleExpired && (
+        <AppText style={styles.row}>{describeNoDepartures(schedule, stop.id)}</AppText>
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-  card: { gap: spacing.sm },
-  row: { paddingTop: spacing.sm, borderTopWidth: borderWidths.thin, borderTopColor: colors.line },
+  card: {
+    gap: 0,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  row: { paddingVertical: spacing.sm, borderTopWidth: borderWidths.thin, borderTopColor: colors.line },
 });

@@ -19,12 +19,14 @@ function describeFixAge(fix: Fix, nowMs: number): string {
 function describeLocation(schedule: Schedule, fix: Fix, nowMs: number): string[] {
   const [nearest] = schedule.getNearbyStops(fix, NEAREST_STOP_RADIUS_M);
   const query = `${fix.lat.toFixed(COORDINATE_DECIMALS)},${fix.lon.toFixed(COORDINATE_DECIMALS)}`;
+  const stopLine =
+    nearest &&
+    `The nearest bus stop is ${nearest.stop.name} (stop ${nearest.stop.code}), ${formatDistance(nearest.distanceM)} away.`;
+  // The age comes first, so that a helper does not take an old position for the current one.
   return [
-    nearest
-      ? `The nearest bus stop is ${nearest.stop.name} (stop ${nearest.stop.code}), ${formatDistance(nearest.distanceM)} away.`
-      : 'There is no bus stop near me.',
     `My location ${describeFixAge(fix, nowMs)}, within ${formatDistance(fix.accuracyM)}:`,
     `https://maps.google.com/?q=${query}`,
+    stopLine ?? 'No bus stop is near that place.',
   ];
 }
 

@@ -14,7 +14,7 @@ const STOP_AHEAD_TEXT = 'Please tell me when we get to';
 const TEXTS_BY_INSTRUCTION: Partial<Record<InstructionKind, string>> = {
   arrived: 'Please let me off here, at',
   wrongBus: 'I may be on the wrong bus. I need to get to',
-  missedStop: 'Please let me off at the next stop. I missed',
+  missedStop: 'Please let me off at the next stop. We passed',
   stayHere: 'I missed my stop. Please help me get back to',
 };
 

@@ -1,8 +1,6 @@
 import type { Departure, Schedule } from '../../types/transit';
-import { formatCount } from '../../utils/formatCount';
-import { HOUR_MS, MINUTE_MS } from '../../utils/time';
+import { HOUR_MS } from '../../utils/time';
 import {
-  formatClockTime,
   formatDayName,
   formatDepartureTime,
   getDepartureTimeMs,
@@ -20,26 +18,19 @@ export type DepartureText = {
   sentence: string;
 };
 
-function describeSpokenTime(schedule: Schedule, timeMs: number, nowMs: number): string {
-  const waitMs = timeMs - nowMs;
-  if (waitMs < MINUTE_MS) return 'now';
-  if (waitMs < HOUR_MS) return `in ${formatCount(Math.floor(waitMs / MINUTE_MS), 'minute')}`;
-  return `${formatDayName(schedule, timeMs, nowMs) ?? 'today'} at ${formatClockTime(schedule, timeMs)}`;
-}
-
 export function describeDeparture(schedule: Schedule, departure: Departure, nowMs: number): DepartureText {
   const { routeId, routeShortName, headsign, isLive } = departure;
   const { number, destination } = splitHeadsign(routeShortName, headsign);
   const timeMs = getDepartureTimeMs(departure);
-  const bus = destination ? `Bus ${number} to ${destination}` : `Bus ${number}`;
+  const time = formatDepartureTime(schedule, timeMs, nowMs);
   return {
     routeId,
     number,
     destination,
-    time: formatDepartureTime(schedule, timeMs, nowMs),
+    time,
     hasDayName: timeMs - nowMs >= HOUR_MS && formatDayName(schedule, timeMs, nowMs) !== null,
     isLive,
-    sentence: `${bus} leaves ${describeSpokenTime(schedule, timeMs, nowMs)}, ${isLive ? 'live' : 'scheduled'}.`,
+    sentence: `Bus ${number} ${destination}, ${time}, ${isLive ? 'live' : 'scheduled'}`,
   };
 }
 
