@@ -7,7 +7,16 @@ import { AppText } from '../Common/AppText';
 import { fitFontSize, getBalancedWidth } from './textFitting';
 
 /** The share of the step's height that the title may take. The rest is for its detail and button. */
-const MAX_HEIGHT_RATIO = 0.26;
+const MAX_HEIGHT_RATIO = { standard: 0.26, long: 0.42 };
+/** Up to this length a title stays on one line, which leaves room for the picture. */
+const MAX_SINGLE_LINE_LENGTH = 11;
+/** Only a caregiver's arrival instruction is longer. */
+const MAX_STANDARD_LENGTH = 30;
+
+function getMaxHeight(title: string, stepHeight: number, lineHeight: number): number {
+  if (title.length <= MAX_SINGLE_LINE_LENGTH) return lineHeight;
+  return stepHeight * MAX_HEIGHT_RATIO[title.length > MAX_STANDARD_LENGTH ? 'long' : 'standard'];
+}
 
 type InstructionTitleProps = {
   title: string;
@@ -26,7 +35,7 @@ export function InstructionTitle({ title, color, align, horizontalInset }: Instr
     maxFontSize: preferredStyle.fontSize,
     lineHeightRatio,
     width: availableWidth,
-    height: height * MAX_HEIGHT_RATIO,
+    height: getMaxHeight(title, height, preferredStyle.lineHeight),
   });
   const maxWidth = align === 'center' ? getBalancedWidth(title, fontSize, availableWidth) : availableWidth;
 

@@ -22,31 +22,33 @@ export function StepPicture({ photoFile, subject, medallion }: StepPictureProps)
 
   return (
     <View onLayout={onLayout} style={styles.slot}>
-      {hasPhoto && (
-        <Photo
-          photoFile={photoFile}
-          subject={subject}
-          style={[styles.photo, medallion && styles.photoAboveMedallion]}
-        />
-      )}
-      {hasPhoto && medallion && (
-        <View style={styles.medallion}>
-          <IconCircle
-            name={medallion.icon}
-            size={circleSizes.lg - spacing.sm}
-            backgroundColor={medallion.color}
+      <View style={[styles.frame, hasPhoto ? styles.fullFrame : styles.emptyFrame]}>
+        {hasPhoto && (
+          <Photo
+            photoFile={photoFile}
+            subject={subject}
+            style={[styles.photo, medallion && styles.photoAboveMedallion]}
           />
-        </View>
-      )}
+        )}
+        {hasPhoto && medallion && (
+          <View style={styles.medallion}>
+            <IconCircle
+              name={medallion.icon}
+              size={circleSizes.lg - spacing.sm}
+              backgroundColor={medallion.color}
+            />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  slot: {
-    flex: 1,
-    minHeight: radii.sheet,
-    maxHeight: PHOTO_HEIGHT.max,
+  slot: { flex: 1, justifyContent: 'flex-end', minHeight: radii.sheet, maxHeight: PHOTO_HEIGHT.max },
+  fullFrame: { flex: 1 },
+  emptyFrame: { height: radii.sheet },
+  frame: {
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

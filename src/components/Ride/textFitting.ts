@@ -2,10 +2,11 @@ const MIN_FONT_SIZE = 20;
 const FONT_SIZE_STEP = 2;
 const WIDTH_STEP = 8;
 
-/** Upper bounds of the bold font's advance widths, in em. Capitals and digits take the default. */
+/** Upper bounds of the bold font's advance widths, in em. Other capitals and digits take the default. */
 const GLYPH_WIDTHS_EM: [RegExp, number][] = [
   [/[ ijl.,]/, 0.35],
-  [/[frt]/, 0.41],
+  [/[frtI]/, 0.43],
+  [/[EFJLSTZ]/, 0.63],
   [/[mwMW…]/, 0.9],
   [/[a-z]/, 0.61],
 ];
@@ -42,7 +43,8 @@ export function fitFontSize(
   { maxFontSize, lineHeightRatio, width, height }: FitLimits,
 ): number {
   for (let fontSize = maxFontSize; fontSize > MIN_FONT_SIZE; fontSize -= FONT_SIZE_STEP) {
-    if (countLines(text, width / fontSize) * fontSize * lineHeightRatio <= height) return fontSize;
+    if (countLines(text, width / fontSize) * Math.round(fontSize * lineHeightRatio) <= height)
+      return fontSize;
   }
   return MIN_FONT_SIZE;
 }
