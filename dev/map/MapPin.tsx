@@ -20,7 +20,12 @@ export function MapPin({ marker, point, onPress }: MapPinProps) {
   const height = Math.max(imageHeight, targetSizes.minimum);
   const frame = { left: point.x - targetSizes.minimum / 2, top: point.y - height, height };
   const image = (
-    <Image source={PIN_IMAGES[marker.kind]} alt="" contentFit="contain" style={{ height: imageHeight }} />
+    <Image
+      source={PIN_IMAGES[marker.kind]}
+      accessibilityLabel=""
+      contentFit="contain"
+      style={{ height: imageHeight }}
+    />
   );
 
   if (!onPress) {

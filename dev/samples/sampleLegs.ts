@@ -1,4 +1,4 @@
-import { createStopVisit } from '../../src/controllers/Transit/tripLegs';
+import { createTripLeg } from '../../src/controllers/Transit/legPatterns';
 import type { Pattern, Schedule, TripLeg } from '../../src/types/transit';
 import { findHubStop, listPatterns } from './feedSurvey';
 
@@ -48,12 +48,6 @@ export function createLegPicker(schedule: Schedule, useLongestNames: boolean) {
         : best,
     );
     usedRouteIds.add(pattern.routeId);
-    return {
-      routeId: pattern.routeId,
-      routeShortName: getRouteNumber(pattern),
-      directionId: pattern.directionId,
-      boardStop: createStopVisit(pattern, boardIndex),
-      alightStop: createStopVisit(pattern, boardIndex + stopCount),
-    };
+    return createTripLeg(schedule, { pattern, boardIndex, alightIndex: boardIndex + stopCount });
   };
 }

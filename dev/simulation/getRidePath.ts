@@ -1,4 +1,5 @@
 import { getStopDistancesM } from '../../src/controllers/RideEngine/routeGeometry';
+import { getLegShape } from '../../src/controllers/Transit/legPatterns';
 import { findLegPatterns } from '../../src/controllers/Transit/tripLegs';
 import type { Coordinate } from '../../src/types/geo';
 import type { Schedule, Stop, TripLeg } from '../../src/types/transit';
@@ -19,10 +20,9 @@ export type RidePath = {
 export function getRidePath(schedule: Schedule, leg: TripLeg): RidePath | null {
   const [legPattern] = findLegPatterns(schedule, leg);
   if (!legPattern) return null;
-  const { pattern, boardIndex, alightIndex } = legPattern;
-  const shape = schedule.getShape(pattern);
-  const stops = pattern.stops.map(({ stop }) => stop);
-  const distancesM = getStopDistancesM({ shape, stops, boardIndex, alightIndex });
+  const legShape = getLegShape(schedule, legPattern);
+  const { shape, stops, boardIndex, alightIndex } = legShape;
+  const distancesM = getStopDistancesM(legShape);
   const pathStops = stops.map((stop, index) => ({ ...stop, distanceM: distancesM[index] ?? 0 }));
 
   const [boardStop, alightStop] = [pathStops[boardIndex], pathStops[alightIndex]];

@@ -39,8 +39,6 @@ test('boarding stop: without location or a map', async ({ app, page }) => {
   await app.setSwitches({ locationPermission: 'blocked', map: 'unavailable' });
   await app.pressButton('Add trip');
   await app.captureScreen('editor-stop-no-location');
-  await page.getByRole('radio', { name: 'Map' }).click();
-  await app.captureScreen('editor-stop-no-map');
 });
 
 test('boarding stop: search', async ({ app, page }) => {

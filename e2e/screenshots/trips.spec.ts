@@ -9,7 +9,7 @@ test('trip list', ({ app }) => app.captureScreen('trips-list'));
 
 test('return trip', async ({ app, page }) => {
   await app.loadSamples(false);
-  await page.getByText(/^Home from/).evaluate((label) => label.scrollIntoView({ block: 'center' }));
+  await page.getByText('And the trip back').evaluate((label) => label.scrollIntoView({ block: 'center' }));
   await app.captureScreen('trips-return-trip');
 });
 

@@ -9,9 +9,12 @@ export type RideOutcome = 'arrived' | 'ended' | 'missed';
 
 export type RideAction = 'confirmAtStop' | 'confirmOnBus' | 'confirmNotOnBus' | 'confirmOffBus' | 'endTrip';
 
+/** A pattern's whole shape and stops, with the indexes of the rider's two stops. */
+export type LegShape = { shape: Coordinate[]; stops: Stop[]; boardIndex: number; alightIndex: number };
+
 /** What `createRidePlan` needs. `patterns` has the most frequent pattern first. */
 export type RidePlanInput = {
-  patterns: { shape: Coordinate[]; stops: Stop[]; boardIndex: number; alightIndex: number }[];
+  patterns: LegShape[];
   checkpoints: (Coordinate & { id: string; radiusM: number })[];
   warnStops: WarnStops;
   intervalS: number;

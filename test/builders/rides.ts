@@ -1,7 +1,8 @@
 import { createPolyline, slicePolyline } from '../../src/controllers/RideEngine/polyline';
 import { getStopDistancesM } from '../../src/controllers/RideEngine/routeGeometry';
 import { getItem } from '../../src/controllers/Transit/collections';
-import { createStopVisit, findLegPatterns } from '../../src/controllers/Transit/tripLegs';
+import { createTripLeg, getLegShape } from '../../src/controllers/Transit/legPatterns';
+import { findLegPatterns } from '../../src/controllers/Transit/tripLegs';
 import type { Coordinate, Fix } from '../../src/types/geo';
 import type { Schedule, TripLeg } from '../../src/types/transit';
 
@@ -21,13 +22,7 @@ export function buildLeg(
     .filter((pattern) => pattern.routeId === routeId && pattern.directionId === 0)
     .filter((pattern) => getItem(pattern.stops, 0).headsign.includes(headsign));
   const pattern = getItem(patterns, 0);
-  return {
-    routeId,
-    routeShortName: routeId,
-    directionId: 0,
-    boardStop: createStopVisit(pattern, boardIndex),
-    alightStop: createStopVisit(pattern, alightIndex),
-  };
+  return createTripLeg(schedule, { pattern, boardIndex, alightIndex });
 }
 
 /** A fix at the time that the (fake) clock shows. */
@@ -37,11 +32,10 @@ export function buildFix({ lat, lon }: Coordinate, overrides: Partial<Fix> = {})
 
 /** Positions and fixes along a leg's pattern. Every distance is measured from the boarding stop. */
 export function buildLegPath(schedule: Schedule, leg: TripLeg) {
-  const { pattern, boardIndex, alightIndex } = getItem(findLegPatterns(schedule, leg), 0);
-  const shape = schedule.getShape(pattern);
+  const legShape = getLegShape(schedule, getItem(findLegPatterns(schedule, leg), 0));
+  const { shape, boardIndex, alightIndex } = legShape;
   const polyline = createPolyline(shape);
-  const stops = pattern.stops.map(({ stop }) => stop);
-  const stopDistancesM = getStopDistancesM({ shape, stops, boardIndex, alightIndex });
+  const stopDistancesM = getStopDistancesM(legShape);
   const boardM = getItem(stopDistancesM, boardIndex);
 
   function getPosition(distanceM: number): Coordinate {

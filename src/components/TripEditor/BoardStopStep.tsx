@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import type { EditorNotice } from '../../controllers/TripEditor/editorStart';
 import { useStopSuggestions } from '../../hooks/TripEditor/useStopSuggestions';
+import { useContainer } from '../../hooks/useContainer';
 import type { Stop } from '../../types/transit';
 import { AppText } from '../Common/AppText';
 import { Notice } from '../Common/Notice';
@@ -28,7 +29,7 @@ const EMPTY_STATES = {
   noOrigin: {
     icon: 'bus',
     title: 'Find the first stop',
-    message: 'Type its name or the number on its sign, or use the map.',
+    message: 'Type its name, or the number on its sign.',
   },
 } as const;
 
@@ -47,7 +48,9 @@ export function BoardStopStep({ header, notice, boardStop, originStop, onConfirm
   const nearStop = boardStop ?? originStop;
   const { stops, isSearching, isLocating, phonePosition } = useStopSuggestions(query, nearStop);
 
-  const modeControl = (
+  const hasMap = useContainer().services.MapView !== null;
+
+  const modeControl = hasMap && (
     <SegmentedControl label="Find a stop" options={MODES} value={mode} onChange={setMode} />
   );
 

@@ -17,7 +17,7 @@ export function TripGroupCards({ group: { trip, returnTrips } }: TripGroupCardsP
           <View style={styles.connector}>
             <IconCircle name="home" backgroundColor={colors.brandStrong} />
             <AppText variant="label" color={colors.brandStrong} style={styles.connectorText}>
-              {`Home from ${trip.name}`}
+              And the trip back
             </AppText>
           </View>
           <TripCard trip={returnTrip} />

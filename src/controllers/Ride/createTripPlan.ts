@@ -3,7 +3,8 @@ import type { WarnStops } from '../../types/ride';
 import type { RidePlan } from '../../types/rideEngine';
 import type { Schedule } from '../../types/transit';
 import { createRidePlan } from '../RideEngine/createRidePlan';
-import { doesLegMatchSchedule, findLegPatterns } from '../Transit/tripLegs';
+import { getLegShape } from '../Transit/legPatterns';
+import { findLegPatterns } from '../Transit/tripLegs';
 
 export function createTripPlan(
   schedule: Schedule,
@@ -11,16 +12,12 @@ export function createTripPlan(
   warnStops: WarnStops,
   intervalS: number,
 ): RidePlan {
-  if (!doesLegMatchSchedule(schedule, trip)) {
+  const legPatterns = findLegPatterns(schedule, trip);
+  if (legPatterns.length === 0) {
     throw new Error(`The trip with id "${trip.id}" does not match the schedule.`);
   }
   return createRidePlan({
-    patterns: findLegPatterns(schedule, trip).map(({ pattern, boardIndex, alightIndex }) => ({
-      shape: schedule.getShape(pattern),
-      stops: pattern.stops.map(({ stop }) => stop),
-      boardIndex,
-      alightIndex,
-    })),
+    patterns: legPatterns.map((legPattern) => getLegShape(schedule, legPattern)),
     checkpoints: trip.checkpoints.map(({ id, lat, lon, radiusM }) => ({ id, lat, lon, radiusM })),
     warnStops,
     intervalS,

@@ -1,7 +1,8 @@
 import type { LegPattern, Schedule, Stop, TripLeg } from '../../types/transit';
 import { getDistanceM } from '../../utils/geo';
 import { getItem, getOrCreate } from './collections';
-import { createStopVisit, getRideDurationS } from './tripLegs';
+import { createTripLeg } from './legPatterns';
+import { getRideDurationS } from './tripLegs';
 
 /** The longest walk at either end, in a straight line. */
 const MAX_WALK_M = 500;
@@ -45,23 +46,13 @@ function listCandidates(schedule: Schedule, outboundLeg: TripLeg): Candidate[] {
   const candidates = new Map<string, Candidate>();
   for (const ride of listRides(schedule, startWalksM, endWalksM)) {
     const { pattern, walkM } = ride;
-    const leg = createLeg(schedule, ride);
+    const leg = createTripLeg(schedule, ride);
     const createCandidate = () => ({ leg, walkM, durationS: getRideDurationS(ride), tripCount: 0 });
     getOrCreate(candidates, JSON.stringify(leg), createCandidate).tripCount += pattern.tripCount;
   }
   // A ride that needs as much walking as going back on foot is no use, and may even lead away from home.
   const directWalkM = getDistanceM(outboundLeg.alightStop, outboundLeg.boardStop);
   return [...candidates.values()].filter(({ walkM }) => walkM < directWalkM);
-}
-
-function createLeg(schedule: Schedule, { pattern, boardIndex, alightIndex }: LegPattern): TripLeg {
-  return {
-    routeId: pattern.routeId,
-    routeShortName: schedule.getRoute(pattern.routeId)?.shortName ?? pattern.routeId,
-    directionId: pattern.directionId,
-    boardStop: createStopVisit(pattern, boardIndex),
-    alightStop: createStopVisit(pattern, alightIndex),
-  };
 }
 
 /** Proposes the direct bus from near the leg's end to near its start, or null if none runs. */

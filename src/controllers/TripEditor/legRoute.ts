@@ -2,6 +2,7 @@ import type { Coordinate } from '../../types/geo';
 import type { Schedule, Stop, TripLeg } from '../../types/transit';
 import { getDistanceM } from '../../utils/geo';
 import { findCheckpointProgressM, getLegLine } from '../RideEngine/routeGeometry';
+import { getLegShape } from '../Transit/legPatterns';
 import { findLegPatterns } from '../Transit/tripLegs';
 
 /** A leg on its most frequent pattern, from the boarding stop to the alighting stop. */
@@ -19,9 +20,8 @@ export function createLegRoute(schedule: Schedule, leg: TripLeg): LegRoute {
       `The leg from stop "${leg.boardStop.id}" on route "${leg.routeId}" is not in the schedule.`,
     );
   }
-  const { pattern, boardIndex, alightIndex } = legPattern;
-  const stops = pattern.stops.map(({ stop }) => stop);
-  const legShape = { shape: schedule.getShape(pattern), stops, boardIndex, alightIndex };
+  const legShape = getLegShape(schedule, legPattern);
+  const { stops, boardIndex, alightIndex } = legShape;
   const bellIndex = alightIndex - 1;
   return {
     line: getLegLine(legShape),

@@ -71,16 +71,3 @@ export function restoreSelection(schedule: Schedule, leg: TripLeg | null): LegSe
   const isStopCurrent = boardStop !== undefined && isSameStop(leg.boardStop, boardStop);
   return isStopCurrent ? selectBoardStop(schedule, boardStop, leg) : EMPTY_SELECTION;
 }
-
-export function createSelectedLeg(
-  { route, pattern, boardIndex }: BoardingOption,
-  alightIndex: number,
-): TripLeg {
-  return {
-    routeId: route.id,
-    routeShortName: route.shortName,
-    directionId: pattern.directionId,
-    boardStop: createStopVisit(pattern, boardIndex),
-    alightStop: createStopVisit(pattern, alightIndex),
-  };
-}

@@ -14,13 +14,13 @@ export const tripNameSchema = createTextSchema(TRIP_NAME_MAX_LENGTH).min(1, 'Giv
 
 export const arrivalInstructionSchema = createTextSchema(ARRIVAL_INSTRUCTION_MAX_LENGTH);
 
-export const packingItemSchema = createTextSchema(PACKING_ITEM_MAX_LENGTH).min(1, 'Type something to bring.');
+const packingItemSchema = createTextSchema(PACKING_ITEM_MAX_LENGTH).min(1, 'Type something to bring.');
 
-export const packingListSchema = z
+const packingListSchema = z
   .array(packingItemSchema)
   .max(PACKING_ITEM_MAX_COUNT, `The list can have up to ${PACKING_ITEM_MAX_COUNT} things.`);
 
-export const checkpointDescriptionSchema = createTextSchema(CHECKPOINT_DESCRIPTION_MAX_LENGTH).min(
+const checkpointDescriptionSchema = createTextSchema(CHECKPOINT_DESCRIPTION_MAX_LENGTH).min(
   1,
   'Describe what the rider will see.',
 );

@@ -1,14 +1,10 @@
 import { useState } from 'react';
 
 import type { BoardingOption } from '../../controllers/Transit/boardingOptions';
+import { createTripLeg } from '../../controllers/Transit/legPatterns';
 import type { EditorStart } from '../../controllers/TripEditor/editorStart';
 import { pushStep, type EditorStep } from '../../controllers/TripEditor/editorSteps';
-import {
-  createSelectedLeg,
-  restoreSelection,
-  selectBoardStop,
-  selectOption,
-} from '../../controllers/TripEditor/legSelection';
+import { restoreSelection, selectBoardStop, selectOption } from '../../controllers/TripEditor/legSelection';
 import { setDraftLeg } from '../../stores/tripDraftStore';
 import type { Stop, TripLeg } from '../../types/transit';
 import { useSchedule } from '../useAppData';
@@ -50,7 +46,7 @@ export function useEditorSteps(start: EditorStart, leg: TripLeg | null) {
 
     confirmAlightStop() {
       if (!option || alightIndex === null) return;
-      setDraftLeg(createSelectedLeg(option, alightIndex));
+      setDraftLeg(createTripLeg(schedule, { ...option, alightIndex }));
       openStep('details');
     },
   };

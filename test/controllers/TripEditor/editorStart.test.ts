@@ -1,9 +1,6 @@
+import { createTripLeg } from '../../../src/controllers/Transit/legPatterns';
 import { createEditorStart } from '../../../src/controllers/TripEditor/editorStart';
-import {
-  createSelectedLeg,
-  getAlightStatus,
-  restoreSelection,
-} from '../../../src/controllers/TripEditor/legSelection';
+import { getAlightStatus, restoreSelection } from '../../../src/controllers/TripEditor/legSelection';
 import { buildTripDraft } from '../../builders/records';
 import { buildLeg } from '../../builders/rides';
 import { loadSampleSchedule } from '../../fakes/loadSampleSchedule';
@@ -50,7 +47,7 @@ describe('restoreSelection', () => {
 
     const { option, alightIndex } = restoreSelection(schedule, leg);
 
-    expect(createSelectedLeg(option, alightIndex)).toEqual(leg);
+    expect(createTripLeg(schedule, { ...option, alightIndex })).toEqual(leg);
   });
 });
 
