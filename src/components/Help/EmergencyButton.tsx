@@ -1,5 +1,6 @@
 import { CITY } from '../../constants/city';
 import { colors } from '../../constants/theme';
+import { FIXED_BAR_MAX_TEXT_SCALE } from '../../constants/typography';
 import { useHelperContact } from '../../hooks/Help/useHelperContact';
 import { Button } from '../Common/Button';
 
@@ -12,6 +13,7 @@ export function EmergencyButton() {
       variant="outlined"
       color={colors.red}
       size="large"
+      maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
       onPress={callEmergencyNumber}
     />
   );

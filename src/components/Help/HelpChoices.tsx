@@ -4,6 +4,7 @@ import { HELP_MESSAGES, NO_HELPER_TEXT, PRESET_MESSAGES } from '../../constants/
 import { colors, spacing } from '../../constants/theme';
 import { useHelperContact } from '../../hooks/Help/useHelperContact';
 import { useHelpers } from '../../hooks/useAppData';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { Helper, HelpMessageKind } from '../../types/records';
 import { AppText } from '../Common/AppText';
 import { Button } from '../Common/Button';
@@ -17,6 +18,7 @@ type HelpChoicesProps = { onShowDriver(): void };
 
 export function HelpChoices({ onShowDriver }: HelpChoicesProps) {
   const [primary, ...others] = useHelpers();
+  const isCompact = useIsCompactLayout();
   const { callHelper, textHelper, pendingText } = useHelperContact();
 
   function isTextPending(helper: Helper, kind: HelpMessageKind) {
@@ -42,7 +44,7 @@ export function HelpChoices({ onShowDriver }: HelpChoicesProps) {
           {renderContactCard(primary)}
           <View style={styles.group}>
             <AppText role="heading" variant="label">
-              Send {primary.name} a message
+              {isCompact ? 'Send a message' : `Send ${primary.name} a message`}
             </AppText>
             {PRESET_MESSAGES.map(({ kind, icon, color }) => (
               <ChoiceRow

@@ -36,5 +36,5 @@ export function TripPicker({ onSelect, onBack }: TripPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: circleSizes.xl, height: circleSizes.xl, borderRadius: radii.control },
+  photo: { width: circleSizes.lg, height: circleSizes.lg, borderRadius: radii.control },
 });
