@@ -85,6 +85,12 @@ test.describe('unlocked', () => {
     await app.captureScreen('settings-about');
   });
 
+  test('PIN pad over a caregiver screen', async ({ app }) => {
+    await app.pressButton(/^Settings/);
+    await app.pressButton('Lock');
+    await app.captureScreen('pin-pad-over-screen');
+  });
+
   test('delete confirmation', async ({ app }) => {
     await app.pressButton(/^Settings/);
     await app.pressButton('Delete all data');

@@ -33,7 +33,7 @@ for (const [name, heading, switches] of [
     await app.setSwitches(switches);
     await advanceFirstRunTo(page, heading);
     await app.pressButton('Next');
-    await app.expectText('Go on without it');
+    await app.expectText('Not now');
     await app.captureScreen(`first-run-${name}-refused`);
   });
 }

@@ -13,7 +13,7 @@ import { doesLegMatchSchedule } from '../controllers/Transit/tripLegs';
 import { useCaregiverNotices } from '../hooks/Trips/useCaregiverNotices';
 import { useHelpers, useSchedule, useSetting, useTrips } from '../hooks/useAppData';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import type { Helper, SavedTrip } from '../types/records';
+import type { SavedTrip } from '../types/records';
 import type { Schedule } from '../types/transit';
 import { formatCount } from '../utils/formatCount';
 
@@ -26,17 +26,12 @@ function describeTrips(schedule: Schedule, trips: SavedTrip[]): string {
     : `${tripCount}, ${formatCount(flaggedCount, 'needs', 'need')} fixing`;
 }
 
-function describeHelpers([primary, ...others]: Helper[]): string {
-  if (!primary) return 'None yet';
-  return others.length === 0 ? primary.name : `${primary.name} and ${others.length} more`;
-}
-
 export function CaregiverScreen() {
   const navigation = useAppNavigation();
   const schedule = useSchedule();
   const trips = useTrips();
   const tripsDetail = useMemo(() => describeTrips(schedule, trips), [schedule, trips]);
-  const helpers = useHelpers();
+  const helperCount = useHelpers().length;
   const driverCardNote = useSetting('driverCardNote');
   const noticeKinds = useCaregiverNotices();
 
@@ -57,7 +52,7 @@ export function CaregiverScreen() {
             icon="people"
             iconColor={colors.blue}
             title="Helpers"
-            detail={describeHelpers(helpers)}
+            detail={helperCount === 0 ? 'None yet' : formatCount(helperCount, 'helper')}
             onPress={() => navigation.navigate('Helpers')}
           />
           <ListRow

@@ -7,6 +7,7 @@ import { ConsentNotice } from '../components/Consent/ConsentNotice';
 import { StepButton } from '../components/TripEditor/StepButton';
 import { colors } from '../constants/theme';
 import { formatAgencyDate } from '../controllers/RideLog/describeRide';
+import { useIsPressGuarded } from '../hooks/Ride/useIsPressGuarded';
 import { useSchedule, useSetting } from '../hooks/useAppData';
 import { useContainer } from '../hooks/useContainer';
 import { useSaveAction } from '../hooks/useSaveAction';
@@ -15,7 +16,8 @@ import type { ScreenProps } from '../types/navigation';
 
 const WITHDRAW_CONFIRMATION = {
   title: 'Stop taking part?',
-  message: 'No more rides can be exported. To take back a log that you already shared, ask the researcher.',
+  message:
+    'No ride can be exported after this. To take back a log that you already shared, ask the researcher.',
   confirmLabel: 'Yes, stop',
   cancelLabel: 'Keep taking part',
 };
@@ -27,8 +29,11 @@ export function ConsentScreen({ navigation }: ScreenProps<'Consent'>) {
   const studyCode = useSetting('studyCode');
   const { isSaving, runSave } = useSaveAction();
   const hasConsent = consentAt !== null;
+  // A double tap on the row that opens this screen must not give consent.
+  const isPressGuarded = useIsPressGuarded('consent');
 
   async function toggleConsent() {
+    if (isPressGuarded) return;
     if (hasConsent && !(await requestConfirmation(WITHDRAW_CONFIRMATION))) return;
     await runSave(() => settings.setConsent(!hasConsent));
   }
@@ -57,7 +62,7 @@ export function ConsentScreen({ navigation }: ScreenProps<'Consent'>) {
               icon="checkmark"
               iconColor={colors.green}
               title={`Agreed on ${formatAgencyDate(schedule, consentAt)}`}
-              detail={`Study code ${studyCode}`}
+              detail={`Study code:\n${studyCode}`}
             />
           </Card>
         )}

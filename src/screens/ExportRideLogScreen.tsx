@@ -61,7 +61,7 @@ export function ExportRideLogScreen({ navigation }: ScreenProps<'ExportRideLog'>
               title="You are not in the study"
               message="Rides can be exported only after you agree to take part."
             >
-              <Button label="Read about the study" onPress={() => navigation.navigate('Consent')} />
+              <Button label="About the study" onPress={() => navigation.navigate('Consent')} />
             </StateCard>
           )}
         </ScrollContent>

@@ -27,7 +27,7 @@ export function createUnaskedServices() {
 }
 
 /** Presses a button, and waits until the next page accepts presses. */
-export async function pressPageButton(name: string) {
+export async function pressPageButton(name: string | RegExp) {
   await pressControl(name);
   await advanceTime(PRESS_GUARD_MS);
 }

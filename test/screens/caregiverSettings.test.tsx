@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressPageButton } from '../acceptance/firstRunSteps';
 import { createServices, pressControl, renderApp } from '../acceptance/renderApp';
 import { buildRideLog, buildTripDraft } from '../builders/records';
 
@@ -86,7 +87,7 @@ describe('settings', () => {
 
 describe('consent', () => {
   async function withdrawConsent() {
-    await pressControl(/^Research study/);
+    await pressPageButton(/^Research study/);
     await pressControl('Stop taking part');
     await pressControl('Yes, stop');
     await pressControl('Back');
@@ -104,7 +105,7 @@ describe('consent', () => {
     await openSettings();
     await withdrawConsent();
     await pressControl('Export ride log');
-    await pressControl('Read about the study');
+    await pressPageButton('About the study');
     await pressControl('I agree');
     await pressControl('Back');
 

@@ -120,7 +120,7 @@ describe('permissions', () => {
     const { services } = await openPage('Use location?');
     services.locationSource.foregroundAnswer = 'denied';
     await pressPageButton('Next');
-    await pressPageButton('Go on without it');
+    await pressPageButton('Not now');
 
     expectHeading('Show alerts?');
   });

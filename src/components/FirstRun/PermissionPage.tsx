@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { colors } from '../../constants/theme';
 import type { PermissionKind } from '../../hooks/Settings/describePermissions';
 import { usePermissions } from '../../hooks/Settings/usePermissions';
-import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';
 import { Notice } from '../Common/Notice';
 import { RowContent } from '../Common/RowContent';
@@ -28,22 +27,18 @@ export function PermissionPage({ kind, onBack, onNext }: PermissionPageProps) {
     else setHasAsked(true);
   }
 
-  const mainAction = isRefused
-    ? { label: 'Go on without it', onPress: () => onNext(false) }
-    : { label: 'Next', onPress: requestPermission };
+  const mainLabel = isRefused ? (permission?.actionLabel ?? 'Try again') : 'Next';
 
   return (
-    <SetupPage step={kind} onBack={onBack} mainAction={mainAction}>
+    <SetupPage
+      step={kind}
+      onBack={onBack}
+      mainAction={{ label: mainLabel, onPress: requestPermission }}
+      secondaryAction={isRefused ? { label: 'Not now', onPress: () => onNext(false) } : undefined}
+    >
       <ScrollContent isCentered>
         {isRefused && (
-          <Notice icon="alert-circle" title={permission?.statusText} message={consequence} isAnnounced>
-            <Button
-              label={permission?.actionLabel ?? 'Try again'}
-              variant="outlined"
-              color={colors.ink}
-              onPress={requestPermission}
-            />
-          </Notice>
+          <Notice icon="alert-circle" title={permission?.statusText} message={consequence} isAnnounced />
         )}
         <StateCard icon={icon} title={benefit} message={explanation} />
         {!isRefused && (

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { circleSizes, colors, gradients, iconSizes, radii, spacing } from '../../constants/theme';
 import { FIXED_BAR_MAX_TEXT_SCALE } from '../../constants/typography';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { IconName } from '../../types/icon';
 import { AppText } from '../Common/AppText';
 import { Button } from '../Common/Button';
@@ -23,6 +24,7 @@ type WelcomePageProps = { onNext(): void };
 
 export function WelcomePage({ onNext }: WelcomePageProps) {
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactLayout();
 
   return (
     <LinearGradient
@@ -32,13 +34,16 @@ export function WelcomePage({ onNext }: WelcomePageProps) {
       <StatusBar style="light" />
       <Discs color={colors.brandDisc} />
       <ScrollContent isCentered contentContainerStyle={styles.content}>
-        <LinearGradient colors={gradients.brand} style={styles.logo}>
-          <Icon name="notifications" color={colors.white} size={iconSizes.hero} />
+        <LinearGradient
+          colors={gradients.brand}
+          style={[styles.logo, { width: isCompact ? circleSizes.xl : circleSizes.hero }]}
+        >
+          <Icon name="notifications" color={colors.white} size={isCompact ? iconSizes.xl : iconSizes.hero} />
         </LinearGradient>
         <AppText role="heading" variant="instruction" color={colors.white}>
           NextBell
         </AppText>
-        <AppText variant="lead" color={colors.white} align="center">
+        <AppText variant={isCompact ? 'bodyStrong' : 'lead'} color={colors.white} align="center">
           Ride the bus on your own.
         </AppText>
         <View style={styles.features}>
@@ -70,8 +75,7 @@ const styles = StyleSheet.create({
   logo: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: circleSizes.hero,
-    height: circleSizes.hero,
+    aspectRatio: 1,
     borderRadius: radii.full,
   },
   features: { maxWidth: '100%', gap: spacing.lg, marginTop: spacing.xxl },

@@ -41,14 +41,7 @@ export function PinPad({ title, hint, errorMessage, extraKey, onSubmit }: PinPad
     // Without scroll bounce, a fast tap that slips a little is not taken for a drag.
     <ScrollContent alwaysBounceVertical={false}>
       <View style={styles.prompt}>
-        {isTall && (
-          <IconCircle
-            name="keypad"
-            size={circleSizes.lg}
-            color={colors.brand}
-            backgroundColor={colors.brandTint}
-          />
-        )}
+        {isTall && <IconCircle name="keypad" size={circleSizes.lg} />}
         <AppText role="heading" variant="heading" align="center" maxScale={FIXED_BAR_MAX_TEXT_SCALE}>
           {title}
         </AppText>

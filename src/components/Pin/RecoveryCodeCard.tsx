@@ -29,7 +29,7 @@ export function RecoveryCodeCard({ recoveryCode }: RecoveryCodeCardProps) {
         </AppText>
       </View>
       <AppText color={colors.textSecondary} align="center">
-        It is shown only now. If you forget the PIN, this code lets you set a new one and keep everything.
+        It is shown only now. You need it if you forget the PIN.
       </AppText>
     </StateCard>
   );

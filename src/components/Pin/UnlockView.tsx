@@ -19,7 +19,7 @@ export function UnlockView({ onBack }: UnlockViewProps) {
       header={
         <Header
           title="Caregiver"
-          subtitle="Locked"
+          subtitle={onBack ? undefined : 'Locked'}
           icon={onBack ? undefined : 'lock-closed'}
           onBack={onBack}
           action={<HelpButton />}

@@ -23,17 +23,16 @@ export const PERMISSION_TEXTS: Record<PermissionKind, PermissionText> = {
   backgroundLocation: {
     icon: 'phone-portrait',
     name: 'Location always',
-    benefit: 'Get alerts with the phone in a pocket',
-    explanation: 'NextBell keeps following the bus with the screen off. It does this only during a ride.',
+    benefit: 'Alerts in your pocket',
+    explanation: 'NextBell uses location with the screen off, only during a ride.',
     promptAdvice: 'Choose “Always” or “Allow all the time”.',
     consequence: 'The app must stay open during a ride, so the screen stays on.',
   },
   notifications: {
     icon: 'notifications',
     name: 'Notifications',
-    benefit: 'See the next step on the lock screen',
-    explanation:
-      'NextBell tells you when to ring the bell and when to get off. It sends nothing between rides.',
+    benefit: 'Alerts on the lock screen',
+    explanation: 'See when to ring the bell and when to get off.',
     promptAdvice: 'Choose “Allow”.',
     consequence: 'Alerts still sound and vibrate, but their words show only in the app.',
   },

@@ -1,7 +1,7 @@
 import { formatCount } from '../../utils/formatCount';
 import type { RideSummary } from './summarizeRides';
 
-export type PracticeTopic = { title: string; reason: string };
+type PracticeTopic = { title: string; reason: string };
 
 /** What the logged rides suggest practicing, most frequent first. */
 export function describePracticeTopics(summary: RideSummary): PracticeTopic[] {
