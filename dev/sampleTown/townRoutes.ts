@@ -74,7 +74,10 @@ export const LANDMARK_STOP_NAMES: Record<string, string> = {
   '8,4': 'Aquatic Center',
   '12,7': 'Lakeside',
   '-8,8': 'Westfield',
-  '11,8': 'Aspen Heights',
+  // As long as Bellingham's longest stop names and sign, for the small-screen screenshots.
+  '-6,8': 'Sunset St at Wintergreen Transportation Center',
+  '6,8': 'Sunset St at Larkspur Valley Community Fairground',
+  '11,8': 'Aspen/Summit/Highlands',
   '10,-10': 'Quarry Park',
   '6,-6': 'Farmers Market',
   '12,-6': 'Community College',

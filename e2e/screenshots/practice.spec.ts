@@ -22,7 +22,7 @@ test('practice from the first step to the end', async ({ app, page }) => {
 });
 
 test('practice of a missed stop', async ({ app, page }) => {
-  await advancePracticeUntil(page, 'Stay on the bus');
+  await advancePracticeUntil(page, 'Get off now');
   await app.pressButton('Practice missing the stop');
   await captureStep(app, page, 'practice-missedStop');
   await advancePracticeUntil(page, 'Stay here');

@@ -2,7 +2,9 @@ import type { Checkpoint, SavedTrip } from '../types/records';
 import type { InstructionKind, RidePhase } from '../types/ride';
 import type { InstructionText, RideWarning } from '../types/rideControllers';
 import type { AlertSignal } from '../types/services';
+import type { OtherBus } from '../types/transit';
 import { formatCount } from '../utils/formatCount';
+import { LOCATION_PROBLEMS } from './locationProblems';
 import type { gradients } from './theme';
 
 type InstructionContext = {
@@ -15,7 +17,7 @@ type InstructionContext = {
   busNumber: string;
   busDestination: string;
   minutesLeft: number | null;
-  otherHeadsign: string | null;
+  otherBus: OtherBus | null;
   hasSkippedLateBus: boolean;
 };
 
@@ -46,8 +48,11 @@ function describeSign({ busNumber, busDestination }: InstructionContext): string
   return `The sign says ${busNumber} ${busDestination}`.trim();
 }
 
-function describeOtherBus({ otherHeadsign }: InstructionContext): string {
-  return otherHeadsign ? `Do not get on the bus that says ${otherHeadsign}` : '';
+export function describeOtherBus({ trip, otherBus }: Pick<InstructionContext, 'trip' | 'otherBus'>): string {
+  if (!otherBus) return '';
+  return otherBus.hasSameSign
+    ? `Not every bus ${trip.routeShortName} goes to your stop. Ask the driver for ${trip.alightStop.name}.`
+    : `Do not get on ${otherBus.headsign}. It does not go to your stop.`;
 }
 
 function describeCountdown({ minutesLeft }: InstructionContext): string {
@@ -177,14 +182,14 @@ export const INSTRUCTIONS = {
     getText: ({ nextStopName }) =>
       createText(
         'Get off at the next stop',
-        `Ring the bell.\n${nextStopName ? `The next stop is ${nextStopName}.` : 'Ask the driver for help.'}`,
+        `Ring the bell.\n${nextStopName ? `Next stop: ${nextStopName}` : 'Ask the driver for help.'}`,
       ),
   },
   stayHere: {
     icon: 'body',
     gradient: 'brown',
     signal: 'warning',
-    getText: () => createText('Stay here', 'Call your helper.'),
+    getText: () => createText('Stay here', 'Call for help.'),
   },
   wrongBus: {
     icon: 'help-circle',
@@ -202,9 +207,9 @@ export const INSTRUCTIONS = {
 
 /** The warnings that raise an alert. The others appear on the Ride screen only. */
 export const WARNING_ALERT_TEXTS: Partial<Record<RideWarning, InstructionText>> = {
-  locationOff: createText('Location is off', 'Open NextBell to turn it on.'),
-  locationDenied: createText('NextBell cannot see where you are', 'Open NextBell to turn on location.'),
-  locationApproximate: createText('NextBell needs your exact place', 'Open NextBell to turn it on.'),
+  locationOff: createText(LOCATION_PROBLEMS.locationOff.title, 'Open NextBell to turn it on.'),
+  locationDenied: createText(LOCATION_PROBLEMS.locationDenied.title, 'Open NextBell to turn on location.'),
+  locationApproximate: createText(LOCATION_PROBLEMS.locationApproximate.title, 'Open NextBell to fix it.'),
   lowBattery: createText('Your battery is low', 'Tell the driver where you get off.'),
 };
 

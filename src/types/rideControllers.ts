@@ -1,8 +1,8 @@
 import type { Fix } from './geo';
 import type { ReadonlyStore } from './observable';
 import type { RideEventData, SavedTrip } from './records';
-import type { InstructionKind, RideAction, RideStatus } from './ride';
-import type { Departure } from './transit';
+import type { RideAction, RideStatus } from './ride';
+import type { Departure, OtherBus } from './transit';
 
 /** The bus that the rider waits for. */
 export type BusWait = {
@@ -10,8 +10,7 @@ export type BusWait = {
   departure: Departure | null;
   /** Whole minutes, never negative. Null without a departure. */
   minutesLeft: number | null;
-  /** The sign of a bus with the same number that does not reach the rider's stop. */
-  otherHeadsign: string | null;
+  otherBus: OtherBus | null;
   /** True once an earlier bus has been 10 minutes late and `departure` is the one after it. */
   hasSkippedLateBus: boolean;
   isLiveDataMissing: boolean;
@@ -80,8 +79,6 @@ export type PracticeController = {
   startPractice(trip: SavedTrip): void;
   showNextStep(): void;
   showPreviousStep(): void;
-  /** Jumps to the first later step with this instruction. */
-  skipToInstruction(kind: InstructionKind): void;
   /** Replaces the remaining steps with those of a missed stop. */
   missStop(): void;
   repeatInstruction(): void;

@@ -56,6 +56,9 @@ export type TripLeg = {
 /** A pattern that serves both stops of a leg in order, with pickup and drop-off allowed. */
 export type LegPattern = { pattern: Pattern; boardIndex: number; alightIndex: number };
 
+/** A bus of the rider's route that misses the rider's stop. With `hasSameSign`, the right bus shows its sign too. */
+export type OtherBus = { headsign: string; hasSameSign: boolean };
+
 export type TimeRange = { startMs: number; endMs: number };
 
 export type ScheduleInfo = {

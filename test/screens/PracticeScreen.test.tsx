@@ -41,7 +41,7 @@ it('advances one step on a double tap', async () => {
 
 it('rehearses a missed stop without texting anyone', async () => {
   const { services } = await startPractice();
-  await advanceUntil('Stay on the bus');
+  await advanceUntil('Get off now');
   await pressStepButton('Practice missing the stop');
   await pressStepButton('Text Maria');
   expect(screen.getByText('This is only practice')).toBeOnTheScreen();

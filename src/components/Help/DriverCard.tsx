@@ -8,7 +8,7 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { Helper } from '../../types/records';
 import { AppText } from '../Common/AppText';
 import { Photo } from '../Common/Photo';
-import { fitFontSize } from '../Ride/textFitting';
+import { fitFontSize } from '../../utils/textFitting';
 
 // The driver reads the card, so its size follows the screen and not the rider's text size setting.
 const REQUEST_TEXT = { maxFontSize: 64, lineHeightRatio: 1.1 };

@@ -1,3 +1,4 @@
+import { describeOtherBus } from '../../constants/instructions';
 import { colors } from '../../constants/theme';
 import { FIXED_BAR_MAX_TEXT_SCALE } from '../../constants/typography';
 import { getUsualHeadsign } from '../../controllers/Ride/busWait';
@@ -24,9 +25,8 @@ export function BusPanel() {
   const kind = useRideView(({ status }) => status.instructionKind);
   if (!busWait) return null;
 
-  const { departure, minutesLeft, otherHeadsign, isLiveDataMissing } = busWait;
+  const { departure, minutesLeft, otherBus, isLiveDataMissing } = busWait;
   const sign = splitHeadsign(trip.routeShortName, departure?.headsign ?? getUsualHeadsign(schedule, trip));
-  const otherSign = otherHeadsign === null ? null : splitHeadsign(trip.routeShortName, otherHeadsign);
   const problem = describeWaitProblem(busWait);
 
   return (
@@ -35,10 +35,10 @@ export function BusPanel() {
         <Notice message={problem} icon="time" isAnnounced maxTextScale={FIXED_BAR_MAX_TEXT_SCALE} />
       )}
       <BusSign {...sign} />
-      {otherSign && (
+      {otherBus && (
         <Notice
-          message={`Do not get on ${otherSign.number} ${otherSign.destination}. It does not go to your stop.`}
-          icon="close-circle"
+          message={describeOtherBus({ trip, otherBus })}
+          icon="alert-circle"
           maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
         />
       )}

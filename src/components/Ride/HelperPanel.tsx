@@ -18,7 +18,9 @@ export function HelperPanel() {
         <AppText variant="caption" color={colors.textSecondary}>
           Your helper
         </AppText>
-        <AppText variant={isDense ? 'captionStrong' : 'heading'}>{helper.name}</AppText>
+        <AppText variant={isDense ? 'captionStrong' : 'heading'} numberOfLines={1}>
+          {helper.name}
+        </AppText>
       </View>
     </View>
   );

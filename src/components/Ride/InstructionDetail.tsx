@@ -4,7 +4,7 @@ import { getScaledTextStyle } from '../../constants/typography';
 import { useStepArea } from '../../hooks/Ride/useStepArea';
 import { useTextScale } from '../../hooks/useTextScale';
 import { AppText } from '../Common/AppText';
-import { getBalancedWidth } from './textFitting';
+import { getBalancedWidth } from '../../utils/textFitting';
 
 type InstructionDetailProps = { detail: string; color: string };
 

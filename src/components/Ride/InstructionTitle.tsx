@@ -4,7 +4,7 @@ import { getScaledTextStyle } from '../../constants/typography';
 import { useStepArea } from '../../hooks/Ride/useStepArea';
 import { useTextScale } from '../../hooks/useTextScale';
 import { AppText } from '../Common/AppText';
-import { fitFontSize, getBalancedWidth } from './textFitting';
+import { fitFontSize, getBalancedWidth } from '../../utils/textFitting';
 
 /** The share of the step's height that the title may take. The rest is for its detail and button. */
 const MAX_HEIGHT_RATIO = { standard: 0.26, long: 0.42 };

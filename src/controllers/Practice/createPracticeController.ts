@@ -5,7 +5,6 @@ import type { SettingsController } from '../../types/dataControllers';
 import type { PracticeController, PracticeState, RideView } from '../../types/rideControllers';
 import type { AppServices } from '../../types/services';
 import type { AlertPlayer } from '../Ride/createAlertPlayer';
-import { isBeforeBoarding } from '../Ride/ridePhases';
 import { createPracticeSteps, type PracticeSteps } from './createPracticeSteps';
 
 export function createPracticeController(
@@ -30,7 +29,7 @@ export function createPracticeController(
     if (!view) return;
     if (missedIndex !== null && stepIndex < missedIndex) missedIndex = null;
     const { status, instruction } = view;
-    const canMissStop = missedIndex === null && !isBeforeBoarding(status) && status.outcome === null;
+    const canMissStop = missedIndex === null && status.instructionKind === 'getOff';
     store.setState({ practice: { view, stepIndex, stepCount: listSteps().length, canMissStop } });
     const { signal } = INSTRUCTIONS[status.instructionKind];
     void alertPlayer.playAlert(signal, instruction.speech, () => settings.store.getState().voice);
@@ -45,13 +44,6 @@ export function createPracticeController(
       steps = createPracticeSteps(schedule, trip, settings.store.getState().warnStops, clock.getNowMs());
       missedIndex = null;
       showStep(0);
-    },
-
-    skipToInstruction(kind) {
-      const stepIndex = getStepIndex();
-      showStep(
-        listSteps().findIndex(({ status }, index) => index > stepIndex && status.instructionKind === kind),
-      );
     },
 
     missStop() {

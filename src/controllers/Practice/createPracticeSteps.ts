@@ -29,7 +29,7 @@ function createExampleWait(trip: SavedTrip, headsign: string, minutesLeft: numbe
       isLive: false,
     },
     minutesLeft,
-    otherHeadsign: null,
+    otherBus: null,
     hasSkippedLateBus: false,
     isLiveDataMissing: false,
     isScheduleExpired: false,

@@ -1,6 +1,7 @@
 import {
   DEPARTURE_REFRESH_INTERVAL_MS,
   DEPARTURE_WINDOW_MS,
+  LATE_BUS_LIMIT_MS,
   VEHICLE_POLL_INTERVAL_MS,
   VEHICLE_STATUS_MAX_AGE_MS,
 } from '../../constants/rideTiming';
@@ -11,7 +12,7 @@ import { MINUTE_MS } from '../../utils/time';
 import { getDepartureTimeMs } from '../Transit/formatTransit';
 import { loadDepartures } from '../Transit/loadDepartures';
 import { getScheduleValidity } from '../Transit/scheduleValidity';
-import { findOtherHeadsign, getNextLegDeparture } from '../Transit/tripLegs';
+import { findOtherBus, getNextLegDeparture } from '../Transit/tripLegs';
 import {
   findBoardedBus,
   listExpectedDepartures,
@@ -71,15 +72,13 @@ export function createBusMonitor(services: AppServices, leg: TripLeg, listeners:
     const bus = selectBus(isScheduleExpired ? [] : listDepartures(readyAtMs, nowMs), readyAtMs, nowMs);
     const departure = bus.departure ?? getNextLegDeparture(schedule, leg, nowMs + DEPARTURE_WINDOW_MS);
     const waitMs = departure && Math.max(0, getDepartureTimeMs(departure) - nowMs);
-    const otherHeadsign = findOtherHeadsign(schedule, leg, {
-      startMs: nowMs,
-      endMs: nowMs + DEPARTURE_WINDOW_MS,
-    });
     return {
       departure,
       minutesLeft: waitMs === null ? null : Math.floor(waitMs / MINUTE_MS),
-      // A warning against the rider's own sign would contradict the instruction.
-      otherHeadsign: otherHeadsign === departure?.headsign ? null : otherHeadsign,
+      otherBus: findOtherBus(schedule, leg, {
+        startMs: nowMs - LATE_BUS_LIMIT_MS,
+        endMs: nowMs + DEPARTURE_WINDOW_MS,
+      }),
       hasSkippedLateBus: bus.hasSkippedLateBus,
       isLiveDataMissing: hasFeedFailed || !network.isOnline(),
       isScheduleExpired,

@@ -19,7 +19,7 @@ export function getInstructionText(
     busNumber: sign.number,
     busDestination: sign.destination,
     minutesLeft: busWait?.minutesLeft ?? null,
-    otherHeadsign: busWait?.otherHeadsign ?? null,
+    otherBus: busWait?.otherBus ?? null,
     hasSkippedLateBus: busWait?.hasSkippedLateBus ?? false,
   });
 }

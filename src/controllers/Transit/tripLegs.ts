@@ -1,6 +1,7 @@
 import type {
   Departure,
   LegPattern,
+  OtherBus,
   Pattern,
   Schedule,
   StopVisit,
@@ -146,11 +147,8 @@ export function getLegDurationMs(schedule: Schedule, leg: TripLeg): number {
   return legPattern ? getRideDurationS(legPattern) * SECOND_MS : 0;
 }
 
-/**
- * The sign of the first bus of the leg's route that leaves the boarding stop in `range` and misses the rider's
- * stop. A sign that the rider's own bus also shows is skipped, since "take it" and "don't take it" would conflict.
- */
-export function findOtherHeadsign(schedule: Schedule, leg: TripLeg, range: TimeRange): string | null {
+/** Looks among the departures in `range`. A bus with the rider's own sign comes first, since it looks right. */
+export function findOtherBus(schedule: Schedule, leg: TripLeg, range: TimeRange): OtherBus | null {
   const departures = schedule
     .getPatternsAtStop(leg.boardStop.id)
     .filter(({ routeId }) => routeId === leg.routeId)
@@ -163,8 +161,8 @@ export function findOtherHeadsign(schedule: Schedule, leg: TripLeg, range: TimeR
   const ownHeadsigns = findLegPatterns(schedule, leg).map(
     ({ pattern, boardIndex }) => getItem(pattern.stops, boardIndex).headsign,
   );
-  return (
-    departures.sort(compareDepartures).find(({ headsign }) => !ownHeadsigns.includes(headsign))?.headsign ??
-    null
-  );
+  const otherBuses = departures
+    .sort(compareDepartures)
+    .map(({ headsign }) => ({ headsign, hasSameSign: ownHeadsigns.includes(headsign) }));
+  return otherBuses.find(({ hasSameSign }) => hasSameSign) ?? otherBuses[0] ?? null;
 }

@@ -56,14 +56,17 @@ function createContactActions(
 ) {
   const help = createAction('Get help', 'hand-left', 'contact', openHelp);
   if (!helper) return { help, call: help, missedStopText: help, arrivalTexts: [] };
-  const name = helper.name.length <= MAX_BUTTON_NAME_LENGTH ? helper.name : 'my helper';
+  const isNameShort = helper.name.length <= MAX_BUTTON_NAME_LENGTH;
+  const name = isNameShort ? helper.name : 'my helper';
   const createText = (label: string, kind: HelpMessageKind) =>
     createAction(label, 'chatbubble', 'contact', () => textHelper(helper, kind));
   return {
     help,
     call: createAction(`Call ${name}`, 'call', 'contact', () => callHelper(helper)),
     missedStopText: createText(`Text ${name}`, 'missedStop'),
-    arrivalTexts: [toOutlined(createText(`Text ${name}: I arrived`, 'arrived'))],
+    arrivalTexts: [
+      toOutlined(createText(isNameShort ? `Text ${name}: I arrived` : 'Text: I arrived', 'arrived')),
+    ],
   };
 }
 

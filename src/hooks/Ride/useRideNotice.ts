@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { LOCATION_PROBLEMS } from '../../constants/locationProblems';
 import { resolveLocationProblem } from '../../controllers/Location/locationAccess';
 import type { IconName } from '../../types/icon';
 import type { InstructionKind } from '../../types/ride';
@@ -15,15 +16,15 @@ const REMEDY_LABELS = { enableLocation: 'Turn on', retryTracking: 'Try again', d
 type NoticeContent = { icon: IconName; message: string; remedy?: keyof typeof REMEDY_LABELS };
 
 const NOTICES: Record<NoticeKind, NoticeContent> = {
-  locationOff: { icon: 'location', message: 'Location is off.', remedy: 'enableLocation' },
+  locationOff: { icon: 'location', message: LOCATION_PROBLEMS.locationOff.title, remedy: 'enableLocation' },
   locationDenied: {
     icon: 'location',
-    message: 'NextBell cannot see where you are.',
+    message: LOCATION_PROBLEMS.locationDenied.title,
     remedy: 'enableLocation',
   },
   locationApproximate: {
     icon: 'location',
-    message: 'NextBell needs your exact place.',
+    message: LOCATION_PROBLEMS.locationApproximate.title,
     remedy: 'enableLocation',
   },
   trackingFailed: { icon: 'location', message: 'NextBell cannot follow your trip.', remedy: 'retryTracking' },
@@ -43,7 +44,7 @@ const NOTICES: Record<NoticeKind, NoticeContent> = {
     message: 'The phone may be full. Keep NextBell open.',
     remedy: 'dismiss',
   },
-  weakSignal: { icon: 'locate', message: 'Finding your place…' },
+  weakSignal: { icon: 'locate', message: 'Finding your place… Ask the driver when to get off.' },
 };
 
 const URGENT_KINDS: InstructionKind[] = ['ringBell', 'getOff', 'arrived', 'missedStop'];

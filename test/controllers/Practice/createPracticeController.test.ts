@@ -20,7 +20,11 @@ async function startPractice(options?) {
     }
     return views;
   }
-  return { ...harness, practice, getState, stepToEnd };
+
+  function stepUntil(kind) {
+    while (getState().view.status.instructionKind !== kind) practice.showNextStep();
+  }
+  return { ...harness, stepUntil, practice, getState, stepToEnd };
 }
 
 const listKinds = (views) => views.map(({ status }) => status.instructionKind);
@@ -62,8 +66,8 @@ describe('practice', () => {
   });
 
   it("plays the real bell's sound, vibration and speech", async () => {
-    const { practice, soundPlayer, vibrator, speaker } = await startPractice();
-    practice.skipToInstruction('ringBell');
+    const { stepUntil, soundPlayer, vibrator, speaker } = await startPractice();
+    stepUntil('ringBell');
     await jest.advanceTimersByTimeAsync(0);
     expect([soundPlayer.sounds.at(-1), vibrator.alerts.at(-1), speaker.spokenTexts.at(-1)]).toEqual([
       'bell',
@@ -96,15 +100,15 @@ describe('practice', () => {
   });
 
   it('replaces the remaining steps after a missed stop', async () => {
-    const { practice, stepToEnd } = await startPractice();
-    practice.skipToInstruction('getOff');
+    const { practice, stepUntil, stepToEnd } = await startPractice();
+    stepUntil('getOff');
     practice.missStop();
     expect(listKinds(await stepToEnd())).toEqual(['missedStop', 'stayHere']);
   });
 
   it('returns to the plain ride on stepping back from a missed stop', async () => {
-    const { practice, stepToEnd } = await startPractice();
-    practice.skipToInstruction('getOff');
+    const { practice, stepUntil, stepToEnd } = await startPractice();
+    stepUntil('getOff');
     practice.missStop();
     practice.showPreviousStep();
     expect(listKinds(await stepToEnd())).toEqual(['getOff', 'arrived', 'offBus']);

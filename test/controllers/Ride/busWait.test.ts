@@ -94,7 +94,7 @@ describe('with the timetable', () => {
     await harness.startAtStop();
     expect(harness.getWait()).toMatchObject({
       departure: { headsign: '3 Airport' },
-      otherHeadsign: '3 Valley Hospital',
+      otherBus: { headsign: '3 Valley Hospital' },
     });
   });
 

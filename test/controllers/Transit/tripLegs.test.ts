@@ -2,7 +2,7 @@ import {
   createStopVisit,
   doesLegMatchSchedule,
   findLegPatterns,
-  findOtherHeadsign,
+  findOtherBus,
   getLastLegDeparture,
   getLegDepartures,
   getLegDurationMs,
@@ -163,14 +163,17 @@ describe('leg times', () => {
   });
 
   it('names the sign of a branch that misses the stop', () => {
-    expect(findOtherHeadsign(schedule, leg, MONDAY)).toBe('1 Douglas');
+    expect(findOtherBus(schedule, leg, { ...MONDAY, startMs: getMondayMs('08:20') })).toEqual({
+      headsign: '1 Douglas',
+      hasSameSign: false,
+    });
   });
 
-  it("does not name a sign that the rider's own bus shows", () => {
-    expect(findOtherHeadsign(schedule, leg, { ...MONDAY, endMs: getMondayMs('08:20') })).toBeNull();
+  it("reports a short run with the rider's own sign before any other bus", () => {
+    expect(findOtherBus(schedule, leg, MONDAY)).toMatchObject({ hasSameSign: true });
   });
 
   it('names no sign once the branch has left', () => {
-    expect(findOtherHeadsign(schedule, leg, { ...MONDAY, startMs: getMondayMs('08:31') })).toBeNull();
+    expect(findOtherBus(schedule, leg, { ...MONDAY, startMs: getMondayMs('08:31') })).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { fitFontSize, getBalancedWidth } from '../../../src/components/Ride/textFitting';
+import { fitFontSize, getBalancedWidth } from '../../src/utils/textFitting';
 
 const LIMITS = { maxFontSize: 64, lineHeightRatio: 1, width: 328, height: 300 };
 
