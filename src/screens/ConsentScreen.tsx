@@ -4,10 +4,10 @@ import { RowContent } from '../components/Common/RowContent';
 import { Screen } from '../components/Common/Screen';
 import { ScrollContent } from '../components/Common/ScrollContent';
 import { ConsentNotice } from '../components/Consent/ConsentNotice';
-import { StepButton } from '../components/TripEditor/StepButton';
+import { FooterButton } from '../components/Common/FooterButton';
 import { colors } from '../constants/theme';
 import { formatAgencyDate } from '../controllers/RideLog/describeRide';
-import { useIsPressGuarded } from '../hooks/Ride/useIsPressGuarded';
+import { useIsPressGuarded } from '../hooks/useIsPressGuarded';
 import { useSchedule, useSetting } from '../hooks/useAppData';
 import { useContainer } from '../hooks/useContainer';
 import { useSaveAction } from '../hooks/useSaveAction';
@@ -48,7 +48,7 @@ export function ConsentScreen({ navigation }: ScreenProps<'Consent'>) {
         />
       }
       footer={
-        <StepButton
+        <FooterButton
           label={hasConsent ? 'Stop taking part' : 'I agree'}
           isBusy={isSaving}
           onPress={toggleConsent}

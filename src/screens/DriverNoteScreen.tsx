@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { AppText } from '../components/Common/AppText';
-import { Button } from '../components/Common/Button';
+import { FooterButton } from '../components/Common/FooterButton';
 import { Card } from '../components/Common/Card';
 import { FormTextField } from '../components/Common/FormTextField';
 import { Header } from '../components/Common/Header';
@@ -11,7 +11,6 @@ import { Screen } from '../components/Common/Screen';
 import { ScrollContent } from '../components/Common/ScrollContent';
 import { DriverCard } from '../components/Help/DriverCard';
 import { DRIVER_CARD_NOTE_MAX_LENGTH } from '../constants/limits';
-import { FIXED_BAR_MAX_TEXT_SCALE } from '../constants/typography';
 import { getDriverRequest } from '../controllers/Help/getDriverRequest';
 import { driverCardNoteSchema } from '../controllers/Settings/settingsInputSchemas';
 import { useHelpers, useSetting, useTrips } from '../hooks/useAppData';
@@ -41,16 +40,7 @@ export function DriverNoteScreen({ navigation }: ScreenProps<'DriverNote'>) {
     if (navigation.isFocused()) navigation.goBack();
   });
 
-  const saveButton = (
-    <Button
-      label="Save"
-      icon="checkmark"
-      size="large"
-      maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
-      isBusy={isSaving}
-      onPress={saveNote}
-    />
-  );
+  const saveButton = <FooterButton label="Save" icon="checkmark" isBusy={isSaving} onPress={saveNote} />;
 
   return (
     <Screen

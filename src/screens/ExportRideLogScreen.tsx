@@ -8,7 +8,7 @@ import { ScrollContent } from '../components/Common/ScrollContent';
 import { StateCard } from '../components/Common/StateCard';
 import { RideLogStatus } from '../components/RideHistory/RideLogStatus';
 import { ExportPreview } from '../components/Settings/ExportPreview';
-import { StepButton } from '../components/TripEditor/StepButton';
+import { FooterButton } from '../components/Common/FooterButton';
 import { colors } from '../constants/theme';
 import { FIXED_BAR_MAX_TEXT_SCALE } from '../constants/typography';
 import { useRideDeletion } from '../hooks/RideHistory/useRideDeletion';
@@ -73,7 +73,7 @@ export function ExportRideLogScreen({ navigation }: ScreenProps<'ExportRideLog'>
       header={header}
       footer={
         <>
-          <StepButton label="Share the file" isBusy={isSharing} onPress={() => shareFile(rideLogExport)} />
+          <FooterButton label="Share the file" isBusy={isSharing} onPress={() => shareFile(rideLogExport)} />
           {hasOpenedShareSheet && (
             <Button
               label="Delete these rides"

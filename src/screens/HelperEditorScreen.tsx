@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { Button } from '../components/Common/Button';
+import { FooterButton } from '../components/Common/FooterButton';
 import { Card } from '../components/Common/Card';
 import { Header } from '../components/Common/Header';
 import { Screen } from '../components/Common/Screen';
@@ -8,7 +9,6 @@ import { ScrollContent } from '../components/Common/ScrollContent';
 import { HelperFields } from '../components/Helpers/HelperFields';
 import { PrimaryHelperField } from '../components/Helpers/PrimaryHelperField';
 import { colors } from '../constants/theme';
-import { FIXED_BAR_MAX_TEXT_SCALE } from '../constants/typography';
 import { useDeleteHelper } from '../hooks/Helpers/useDeleteHelper';
 import { useHelperForm } from '../hooks/Helpers/useHelperForm';
 import { useHelpers } from '../hooks/useAppData';
@@ -34,11 +34,9 @@ export function HelperEditorScreen({ navigation, route }: ScreenProps<'HelperEdi
   }
 
   const saveButton = (
-    <Button
+    <FooterButton
       label="Save helper"
       icon="checkmark"
-      size="large"
-      maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
       isBusy={isSaving}
       onPress={() => closeOnSuccess(saveHelper())}
     />

@@ -1,4 +1,4 @@
-import { Button } from '../components/Common/Button';
+import { FooterButton } from '../components/Common/FooterButton';
 import { Header } from '../components/Common/Header';
 import { Notice } from '../components/Common/Notice';
 import { Screen } from '../components/Common/Screen';
@@ -6,7 +6,6 @@ import { ScrollContent } from '../components/Common/ScrollContent';
 import { StateCard } from '../components/Common/StateCard';
 import { HelperRow } from '../components/Helpers/HelperRow';
 import { HELPER_MAX_COUNT } from '../constants/limits';
-import { FIXED_BAR_MAX_TEXT_SCALE } from '../constants/typography';
 import { useHelpers } from '../hooks/useAppData';
 import type { ScreenProps } from '../types/navigation';
 
@@ -15,11 +14,9 @@ export function HelpersScreen({ navigation }: ScreenProps<'Helpers'>) {
   const isFull = helpers.length >= HELPER_MAX_COUNT;
 
   const addButton = (
-    <Button
+    <FooterButton
       label="Add helper"
       icon="person-add"
-      size="large"
-      maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
       onPress={() => navigation.navigate('HelperEditor', {})}
     />
   );

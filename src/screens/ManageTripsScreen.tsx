@@ -6,7 +6,7 @@ import { Screen } from '../components/Common/Screen';
 import { contentStyles, ScrollContent } from '../components/Common/ScrollContent';
 import { StateCard } from '../components/Common/StateCard';
 import { ManagedTripCard } from '../components/ManageTrips/ManagedTripCard';
-import { StepButton } from '../components/TripEditor/StepButton';
+import { FooterButton } from '../components/Common/FooterButton';
 import { useTrips } from '../hooks/useAppData';
 import { useContainer } from '../hooks/useContainer';
 import { useSaveAction } from '../hooks/useSaveAction';
@@ -57,7 +57,7 @@ export function ManageTripsScreen({ navigation }: ScreenProps<'ManageTrips'>) {
     );
   }
   return (
-    <Screen header={header} footer={<StepButton label="Add trip" onPress={addTrip} />}>
+    <Screen header={header} footer={<FooterButton label="Add trip" onPress={addTrip} />}>
       <FlatList
         data={trips}
         contentContainerStyle={contentStyles.padded}

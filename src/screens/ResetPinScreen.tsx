@@ -8,7 +8,7 @@ import { ScrollContent } from '../components/Common/ScrollContent';
 import { NewPinPad } from '../components/Pin/NewPinPad';
 import { RecoveryCodeCard } from '../components/Pin/RecoveryCodeCard';
 import { RecoveryCodeForm } from '../components/Pin/RecoveryCodeForm';
-import { StepButton } from '../components/TripEditor/StepButton';
+import { FooterButton } from '../components/Common/FooterButton';
 import { useAsyncValue } from '../hooks/useAsyncValue';
 import { useContainer } from '../hooks/useContainer';
 import { requestConfirmation } from '../stores/dialogStore';
@@ -38,7 +38,7 @@ export function ResetPinScreen({ navigation }: ScreenProps<'ResetPin'>) {
         header={
           <Header title="New PIN saved" subtitle="It has a new recovery code" icon="checkmark-circle" />
         }
-        footer={<StepButton label="Done" onPress={navigation.goBack} />}
+        footer={<FooterButton label="Done" onPress={navigation.goBack} />}
       >
         <ScrollContent isCentered>
           <RecoveryCodeCard recoveryCode={newRecoveryCode} />

@@ -35,6 +35,7 @@ export function DeviceMapView({
   routeLine,
   circle,
   riderPosition,
+  bottomInset = 0,
   onMarkerPress,
   onMapPress,
   onCenterChange,
@@ -74,6 +75,8 @@ export function DeviceMapView({
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
+      // Android throws if padding is set before the map is ready.
+      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
       userInterfaceStyle="light"
       customMapStyle={QUIET_MAP_STYLE}
       showsPointsOfInterests={false}

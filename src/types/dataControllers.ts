@@ -10,7 +10,7 @@ export type DataState = {
   quarantinedCount: number;
 };
 
-export type DataController = {
+type DataController = {
   store: ReadonlyStore<DataState>;
   /** Loads settings, trips and helpers. It never rejects, and reads neither ride logs nor SecureStore. */
   loadData(): Promise<void>;

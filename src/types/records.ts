@@ -55,7 +55,7 @@ export type Helper = {
 
 export type HelperDraft = Omit<Helper, 'id'> & { id: string | null };
 
-export type TextScale = 1 | 1.25 | 1.5;
+type TextScale = 1 | 1.25 | 1.5;
 
 export type Settings = {
   isFirstRunComplete: boolean;

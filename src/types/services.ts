@@ -135,6 +135,8 @@ export type MapProps = {
   routeLine?: Coordinate[];
   circle?: Coordinate & { radiusM: number };
   riderPosition?: Coordinate;
+  /** The height of what overlaps the map's bottom edge. The provider's logo stays above it. */
+  bottomInset?: number;
   onMarkerPress?(markerId: string): void;
   onMapPress?(position: Coordinate): void;
   /** Called when the user has finished moving the map. */

@@ -10,7 +10,7 @@ export type Route = { id: string; shortName: string; longName: string; color: st
 
 export type DirectionId = 0 | 1;
 
-export type PatternStop = {
+type PatternStop = {
   stop: Stop;
   /** False at the pattern's last stop and where pickup is forbidden. */
   canBoard: boolean;

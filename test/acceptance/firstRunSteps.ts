@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEST_PIN } from '../../dev/samples/testPin';
-import { PRESS_GUARD_MS } from '../../src/hooks/Ride/useIsPressGuarded';
+import { PRESS_GUARD_MS } from '../../src/hooks/useIsPressGuarded';
 import { advanceTime, createServices, pressControl } from './renderApp';
 
 /** Each page's heading, and the buttons that lead on from it when every permission is granted. */

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { PRESS_GUARD_MS } from '../../src/hooks/Ride/useIsPressGuarded';
+import { PRESS_GUARD_MS } from '../../src/hooks/useIsPressGuarded';
 import type { Fix } from '../../src/types/geo';
 import { playFixes } from '../builders/playFixes';
 import { buildTripDraft } from '../builders/records';

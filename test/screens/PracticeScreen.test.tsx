@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { PRESS_GUARD_MS } from '../../src/hooks/Ride/useIsPressGuarded';
+import { PRESS_GUARD_MS } from '../../src/hooks/useIsPressGuarded';
 import { advanceTime, pressControl, renderApp } from '../acceptance/renderApp';
 import { buildSampleTrip, pressStepButton, queryInstruction } from '../acceptance/startRide';
 

@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as appTextModule from '../../src/components/Common/AppText';
-import { PRESS_GUARD_MS } from '../../src/hooks/Ride/useIsPressGuarded';
+import { PRESS_GUARD_MS } from '../../src/hooks/useIsPressGuarded';
 import { MINUTE_MS } from '../../src/utils/time';
 import { advanceTime, createServices, pressControl } from '../acceptance/renderApp';
 import { buildSampleTrip, pressStepButton, queryInstruction, startRide } from '../acceptance/startRide';

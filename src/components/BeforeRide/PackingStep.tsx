@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { FIXED_BAR_MAX_TEXT_SCALE } from '../../constants/typography';
 import { usePrompt } from '../../hooks/usePrompt';
-import { Button } from '../Common/Button';
+import { FooterButton } from '../Common/FooterButton';
 import { PillButton } from '../Common/PillButton';
 import { Screen } from '../Common/Screen';
 import { ScrollContent } from '../Common/ScrollContent';
@@ -19,15 +18,7 @@ export function PackingStep({ header, packingList, onReady }: PackingStepProps) 
   return (
     <Screen
       header={header}
-      footer={
-        <Button
-          label="I have everything"
-          icon="checkmark"
-          size="large"
-          maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
-          onPress={onReady}
-        />
-      }
+      footer={<FooterButton label="I have everything" icon="checkmark" onPress={onReady} />}
     >
       <ScrollContent>
         <StateCard icon="bag-handle" title="Bring these things">

@@ -11,6 +11,7 @@ import { openHelp } from '../../stores/helpStore';
 import type { ReadinessProblem } from '../../types/rideControllers';
 import { MINUTE_MS } from '../../utils/time';
 import { Button } from '../Common/Button';
+import { FooterButton } from '../Common/FooterButton';
 import { PillButton } from '../Common/PillButton';
 import { Screen } from '../Common/Screen';
 import { ScrollContent } from '../Common/ScrollContent';
@@ -34,12 +35,7 @@ export function ProblemStep({ header, problem, onAccept, onResolveLocation }: Pr
       header={header}
       footer={
         <>
-          <Button
-            label={text.actionLabel}
-            size="large"
-            maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
-            onPress={actions[text.action]}
-          />
+          <FooterButton label={text.actionLabel} onPress={actions[text.action]} />
           {text.canGoAnyway && (
             <Button
               label="Go anyway"

@@ -18,7 +18,7 @@ import { PhotoField } from '../Common/PhotoField';
 import { Screen } from '../Common/Screen';
 import { contentStyles } from '../Common/ScrollContent';
 import { SectionTitle } from '../TripEditor/SectionTitle';
-import { StepButton } from '../TripEditor/StepButton';
+import { FooterButton } from '../Common/FooterButton';
 import { PositionCard } from './PositionCard';
 import { SideTiles } from './SideTiles';
 import { StopPicker } from './StopPicker';
@@ -61,7 +61,7 @@ export function CheckpointEditor({ leg, checkpoints, checkpointId }: CheckpointE
     <Screen
       header={<Header title={editor.isNew ? 'New checkpoint' : 'Edit checkpoint'} onBack={editor.goBack} />}
       footer={
-        <StepButton
+        <FooterButton
           label={editor.isNew ? 'Add to trip' : 'Done'}
           onPress={() => handleSubmit(editor.saveCheckpoint, showFirstError)()}
         />

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 type ButtonVariant = 'filled' | 'outlined' | 'white' | 'text';
 
-type ButtonProps = {
+export type ButtonProps = {
   label: string;
   onPress(): void;
   /** Replaces `label` for screen readers where several buttons share one. */

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -12,8 +13,9 @@ type SegmentedControlProps<Value> = {
 };
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>) {
+  const isStacked = useIsCompactLayout() && options.length > 2;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, !isStacked && styles.row]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -36,9 +38,8 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     padding: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.fill,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { colors } from '../../constants/theme';
-import type { PermissionKind } from '../../hooks/Settings/describePermissions';
+import type { PermissionKind } from '../../controllers/Settings/describePermissions';
 import { usePermissions } from '../../hooks/Settings/usePermissions';
 import { Card } from '../Common/Card';
 import { Notice } from '../Common/Notice';

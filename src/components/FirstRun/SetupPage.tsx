@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { FIXED_BAR_MAX_TEXT_SCALE } from '../../constants/typography';
 import { SETUP_STEPS, type SetupStep } from '../../hooks/FirstRun/useFirstRunSteps';
-import { useIsPressGuarded } from '../../hooks/Ride/useIsPressGuarded';
+import { useIsPressGuarded } from '../../hooks/useIsPressGuarded';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { Button } from '../Common/Button';
+import { FooterButton } from '../Common/FooterButton';
 import { Header } from '../Common/Header';
 import { Screen } from '../Common/Screen';
 import { StepProgress } from '../Common/StepProgress';
@@ -52,20 +51,9 @@ export function SetupPage({ step, onBack, mainAction, secondaryAction, children 
         mainAction && (
           <View style={[styles.actions, isPressGuarded && styles.guarded]}>
             {secondaryAction && (
-              <Button
-                {...secondaryAction}
-                variant="outlined"
-                size="large"
-                maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
-                style={styles.action}
-              />
+              <FooterButton {...secondaryAction} variant="outlined" style={styles.action} />
             )}
-            <Button
-              {...mainAction}
-              size="large"
-              maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
-              style={styles.action}
-            />
+            <FooterButton {...mainAction} style={styles.action} />
           </View>
         )
       }

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { circleSizes, colors, gradients, iconSizes, radii, spacing } from '../../constants/theme';
-import { FIXED_BAR_MAX_TEXT_SCALE } from '../../constants/typography';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { IconName } from '../../types/icon';
 import { AppText } from '../Common/AppText';
-import { Button } from '../Common/Button';
+import { FooterButton } from '../Common/FooterButton';
 import { Discs } from '../Common/Discs';
 import { Icon } from '../Common/Icon';
 import { IconCircle } from '../Common/IconCircle';
@@ -57,14 +56,7 @@ export function WelcomePage({ onNext }: WelcomePageProps) {
           ))}
         </View>
       </ScrollContent>
-      <Button
-        label="Get started"
-        variant="white"
-        size="large"
-        maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
-        onPress={onNext}
-        style={styles.button}
-      />
+      <FooterButton label="Get started" variant="white" onPress={onNext} style={styles.button} />
     </LinearGradient>
   );
 }

@@ -11,7 +11,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHelpers, useSetting, useTrips } from '../../hooks/useAppData';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import type { Trip } from '../../types/records';
-import { Button } from '../Common/Button';
+import { FooterButton } from '../Common/FooterButton';
 import { Chip } from '../Common/Chip';
 import { ReadAloudButton } from '../Common/ReadAloudButton';
 import { Screen } from '../Common/Screen';
@@ -51,12 +51,10 @@ export function DriverCardView({ onBack }: DriverCardViewProps) {
     </View>
   );
   const pickerButton = (
-    <Button
+    <FooterButton
       label={selectedTrip ? 'Pick another trip' : 'Pick my trip'}
       icon="bus"
       variant="outlined"
-      size="large"
-      maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
       onPress={() => setIsPickerOpen(true)}
     />
   );

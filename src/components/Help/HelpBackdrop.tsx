@@ -2,7 +2,7 @@ import { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bott
 import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { useIsPressGuarded } from '../../hooks/Ride/useIsPressGuarded';
+import { useIsPressGuarded } from '../../hooks/useIsPressGuarded';
 
 export function HelpBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
   // The second press of a double tap on Help lands here.

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { StepAction } from '../../hooks/Ride/stepActions';
 import { useDeferredExit } from '../../hooks/Ride/useDeferredExit';
-import { useIsPressGuarded } from '../../hooks/Ride/useIsPressGuarded';
+import { useIsPressGuarded } from '../../hooks/useIsPressGuarded';
 import { useRideView } from '../../hooks/Ride/useRideView';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSetting } from '../../hooks/useAppData';

@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../constants/theme';
-import { FIXED_BAR_MAX_TEXT_SCALE } from '../../constants/typography';
 import { openHelp } from '../../stores/helpStore';
-import { Button } from '../Common/Button';
+import { FooterButton } from '../Common/FooterButton';
 import { EndTripButton } from './EndTripButton';
 
 type RideFooterProps = { onEndTrip(): void };
@@ -14,13 +13,7 @@ export function RideFooter({ onEndTrip }: RideFooterProps) {
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <View style={styles.help}>
-        <Button
-          label="Help"
-          icon="hand-left"
-          size="large"
-          maxTextScale={FIXED_BAR_MAX_TEXT_SCALE}
-          onPress={openHelp}
-        />
+        <FooterButton label="Help" icon="hand-left" onPress={openHelp} />
       </View>
       <EndTripButton onEndTrip={onEndTrip} />
     </View>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { FIXED_BAR_MAX_TEXT_SCALE } from '../../constants/typography';
-import { useIsPressGuarded } from '../../hooks/Ride/useIsPressGuarded';
+import { useIsPressGuarded } from '../../hooks/useIsPressGuarded';
 import { useRideNotice } from '../../hooks/Ride/useRideNotice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';

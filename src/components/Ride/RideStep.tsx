@@ -1,6 +1,6 @@
 import { INSTRUCTIONS } from '../../constants/instructions';
 import type { StepAction } from '../../hooks/Ride/stepActions';
-import { useIsPressGuarded } from '../../hooks/Ride/useIsPressGuarded';
+import { useIsPressGuarded } from '../../hooks/useIsPressGuarded';
 import { useRideView } from '../../hooks/Ride/useRideView';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { BannerStep } from './BannerStep';

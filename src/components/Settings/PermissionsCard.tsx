@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import type { PermissionKind, PermissionState } from '../../hooks/Settings/describePermissions';
+import type { PermissionKind, PermissionState } from '../../controllers/Settings/describePermissions';
 import { usePermissions } from '../../hooks/Settings/usePermissions';
 import { Button } from '../Common/Button';
 import { Card } from '../Common/Card';

@@ -1,4 +1,4 @@
-import type { PermissionKind } from '../../hooks/Settings/describePermissions';
+import type { PermissionKind } from '../../controllers/Settings/describePermissions';
 import type { IconName } from '../../types/icon';
 
 type PermissionText = {

@@ -35,6 +35,7 @@ export function StopMap({ stops, riderPosition, onStopPress }: StopMapProps) {
         focus={riderPosition ? [riderPosition, ...focusedStops] : focusedStops}
         markers={markers}
         riderPosition={riderPosition}
+        bottomInset={spacing.lg}
         onMarkerPress={onStopPress}
         unavailableMessage="You can still use the list below."
         style={{ height }}

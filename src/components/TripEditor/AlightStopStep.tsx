@@ -9,7 +9,7 @@ import type { EditorNotice } from '../../controllers/TripEditor/editorStart';
 import { getAlightStatus } from '../../controllers/TripEditor/legSelection';
 import { Notice } from '../Common/Notice';
 import { Screen } from '../Common/Screen';
-import { StepButton } from './StepButton';
+import { FooterButton } from '../Common/FooterButton';
 import { StopLineRow } from './StopLineRow';
 
 /** More than a screen holds, so that the list is long enough to scroll on its first layout. */
@@ -76,7 +76,7 @@ export function AlightStopStep({
   );
 
   return (
-    <Screen header={header} footer={<StepButton isDisabled={alightIndex === null} onPress={onConfirm} />}>
+    <Screen header={header} footer={<FooterButton isDisabled={alightIndex === null} onPress={onConfirm} />}>
       {shownNotice && (
         <View style={styles.notice}>
           <Notice {...shownNotice} maxTextScale={FIXED_BAR_MAX_TEXT_SCALE} isAnnounced />

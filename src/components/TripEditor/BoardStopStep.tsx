@@ -14,7 +14,7 @@ import { SegmentedControl } from '../Common/SegmentedControl';
 import { StateCard } from '../Common/StateCard';
 import { TextField } from '../Common/TextField';
 import { MapSelection } from './MapSelection';
-import { StepButton } from './StepButton';
+import { FooterButton } from '../Common/FooterButton';
 import { StopChoice } from './StopChoice';
 import { StopMap } from './StopMap';
 
@@ -58,7 +58,7 @@ export function BoardStopStep({ header, notice, boardStop, originStop, onConfirm
     const footer = (
       <>
         <MapSelection stop={selectedStop} />
-        <StepButton isDisabled={!selectedStop} onPress={() => selectedStop && onConfirm(selectedStop)} />
+        <FooterButton isDisabled={!selectedStop} onPress={() => selectedStop && onConfirm(selectedStop)} />
       </>
     );
     return (
@@ -101,7 +101,7 @@ export function BoardStopStep({ header, notice, boardStop, originStop, onConfirm
     // While searching, `boardStop` may not be in the list, so Next would be a blind choice.
     <Screen
       header={header}
-      footer={!isSearching && boardStop && <StepButton onPress={() => onConfirm(boardStop)} />}
+      footer={!isSearching && boardStop && <FooterButton onPress={() => onConfirm(boardStop)} />}
     >
       <FlatList
         data={stops}

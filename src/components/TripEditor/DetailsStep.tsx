@@ -17,7 +17,7 @@ import { ScrollContent } from '../Common/ScrollContent';
 import { PackingListField } from './PackingListField';
 import { SectionTitle } from './SectionTitle';
 import { StalePhotoNotice } from './StalePhotoNotice';
-import { StepButton } from './StepButton';
+import { FooterButton } from '../Common/FooterButton';
 
 const AS_USER_EDIT = { shouldDirty: true };
 
@@ -34,7 +34,7 @@ export function DetailsStep({ header, form, leg, onNext }: DetailsStepProps) {
   return (
     <Screen
       header={header}
-      footer={<StepButton isDisabled={stalePhotos.length > 0} onPress={handleSubmit(onNext)} />}
+      footer={<FooterButton isDisabled={stalePhotos.length > 0} onPress={handleSubmit(onNext)} />}
     >
       <ScrollContent>
         {stalePhotos.map(({ fieldName, photo, currentStop }) => (

@@ -15,7 +15,7 @@ import { Screen } from '../Common/Screen';
 import { ScrollContent } from '../Common/ScrollContent';
 import { LegSummary } from './LegSummary';
 import { SectionTitle } from './SectionTitle';
-import { StepButton } from './StepButton';
+import { FooterButton } from '../Common/FooterButton';
 
 type ReturnTripOfferProps = { trip: SavedTrip; onAccept(): void; onDecline(): void };
 
@@ -27,7 +27,7 @@ export function ReturnTripOffer({ trip, onAccept, onDecline }: ReturnTripOfferPr
 
   const footer = (
     <>
-      <StepButton label="Add the trip home" onPress={onAccept} />
+      <FooterButton label="Add the trip home" onPress={onAccept} />
       <Button label="Not now" variant="text" maxTextScale={FIXED_BAR_MAX_TEXT_SCALE} onPress={onDecline} />
     </>
   );

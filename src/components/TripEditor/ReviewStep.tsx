@@ -23,7 +23,7 @@ import { Screen } from '../Common/Screen';
 import { contentStyles } from '../Common/ScrollContent';
 import { CheckpointRow } from './CheckpointRow';
 import { SectionTitle } from './SectionTitle';
-import { StepButton } from './StepButton';
+import { FooterButton } from '../Common/FooterButton';
 import { TripSummary } from './TripSummary';
 
 const OFF_ROUTE_NOTICE = {
@@ -81,7 +81,10 @@ export function ReviewStep({
   }
 
   return (
-    <Screen header={header} footer={<StepButton label="Save trip" isBusy={isSaving} onPress={handleSave} />}>
+    <Screen
+      header={header}
+      footer={<FooterButton label="Save trip" isBusy={isSaving} onPress={handleSave} />}
+    >
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={contentStyles.padded}>
         {notice && <Notice {...notice} isAnnounced />}
         <TripSummary name={name} leg={leg} stopCount={stops.length - 1} onChangeStep={onChangeStep} />

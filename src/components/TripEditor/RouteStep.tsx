@@ -13,7 +13,7 @@ import { Screen } from '../Common/Screen';
 import { contentStyles } from '../Common/ScrollContent';
 import { StateCard } from '../Common/StateCard';
 import { RouteChoice } from './RouteChoice';
-import { StepButton } from './StepButton';
+import { FooterButton } from '../Common/FooterButton';
 
 type RouteStepProps = {
   header: ReactNode;
@@ -52,7 +52,7 @@ export function RouteStep({
   return (
     <Screen
       header={header}
-      footer={selectedOption && <StepButton onPress={() => onConfirm(selectedOption)} />}
+      footer={selectedOption && <FooterButton onPress={() => onConfirm(selectedOption)} />}
     >
       <FlatList
         data={options}

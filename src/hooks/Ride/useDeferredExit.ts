@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { PRESS_GUARD_MS } from './useIsPressGuarded';
+import { PRESS_GUARD_MS } from '../useIsPressGuarded';
 
 /** Calls `onExit` once, `PRESS_GUARD_MS` after a request, so a double tap cannot press Go on the next screen. */
 export function useDeferredExit(onExit: () => void) {

@@ -4,7 +4,7 @@ import { resolveLocationProblem } from '../../controllers/Location/locationAcces
 import { useAsyncValue } from '../useAsyncValue';
 import { useContainer } from '../useContainer';
 import { useSaveAction } from '../useSaveAction';
-import { describePermissions, type PermissionKind } from './describePermissions';
+import { describePermissions, type PermissionKind } from '../../controllers/Settings/describePermissions';
 
 const REQUEST_FAILURE = {
   title: 'That did not open',

@@ -1,5 +1,5 @@
 import { LOCATION_PROBLEMS } from '../../constants/locationProblems';
-import { getLocationProblem } from '../../controllers/Location/locationAccess';
+import { getLocationProblem } from '../Location/locationAccess';
 import type { LocationAccess, PermissionStatus } from '../../types/services';
 
 export type PermissionKind = 'location' | 'backgroundLocation' | 'notifications';
