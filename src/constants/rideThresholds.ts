@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '../utils/time';
 
 export const SIGNAL = {
-  /** A less accurate fix cannot tell neighbouring stops apart. */
+  /** A less accurate fix cannot tell neighboring stops apart. */
   maxAccuracyM: 50,
   /** Assumed when a phone reports an accuracy of 0, which means unknown. */
   defaultAccuracyM: 20,
@@ -39,9 +39,9 @@ export const SPEED = {
 export const STOP_MATCHING = {
   /** Covers a bay in a bus station that the shape only passes. */
   radiusM: 150,
-  /** Where a shape uses a street twice, this favours the pass with the stop on the door side. */
+  /** Where a shape uses a street twice, this favors the pass with the stop on the door side. */
   wrongSideCostM: 8,
-  /** Per metre out of order. Finite, since feeds do swap neighbouring stops. */
+  /** Per meter out of order. Finite, since feeds do swap neighboring stops. */
   reversalCostRatio: 5,
 } as const;
 
@@ -53,7 +53,7 @@ export const TRACKING = {
   maxTravelRatio: 2,
   /** Evidence is counted per step of this length, so the fix rate and standing still add none. */
   stepM: 40,
-  /** Shapes follow the centre of the street, and are simplified. */
+  /** Shapes follow the center of the street, and are simplified. */
   shapeErrorM: 15,
   /** Two parts of a shape are told apart more finely than that. */
   laneErrorM: 8,
@@ -71,9 +71,9 @@ export const TRACKING = {
   leaveCost: 2.5,
   /** With `plausibleCost`, more than one step gains: crossing the route is not rejoining it. */
   joinCost: 3,
-  /** Each such length of shape that a short cut skips costs 1... */
+  /** Each such length of shape that a shortcut skips costs 1... */
   skipScaleM: 150,
-  /** ...up to this cost, which is also that of going back or of turning round. */
+  /** ...up to this cost, which is also that of going back or of turning around. */
   maxSkipCost: 10,
   /** A detour can share a street with the route beyond the rider's stop. */
   skipAlightStopCost: 10,
@@ -92,9 +92,11 @@ export const BOARDING = {
   /** Beyond the noise of a rider who waits at the stop. */
   distanceM: 100,
   /** With the fix's accuracy, the least `distanceM`, for a leg so short that the bell is due sooner. */
-  minDistanceM: 42,
+  minDistanceM: 48,
   /** On such a leg, boarding is detected this far before the rider's stop. */
   shortLegLeadM: 220,
+  /** Over a shorter time, drift can carry a rider on foot faster than a walk. */
+  minGapMs: 20 * SECOND_MS,
   /** A rider who has been this far from the stop and stands at it again is not on the bus. */
   returnDistanceM: 150,
   /** Later in the ride, a stray tap on "I am not on the bus" would cost the bell. */
@@ -117,6 +119,10 @@ export const PASSING = {
   slowMarginM: 20,
   /** A bus that is leaving reaches this speed at about the margin, so the bell is hardly delayed. */
   slowMps: 6,
+  /** Above the speed noise of a phone at rest. */
+  standingMps: 1,
+  /** A standing bus gives many fixes, so some drift far. Its slow margin is at least this multiple of the accuracy. */
+  driftRatio: 2,
 } as const;
 
 export const ALIGHTING = {
@@ -142,21 +148,21 @@ export const ALIGHTING = {
 
 export const WRONG_BUS = {
   offRouteDistanceM: 200,
-  /** Outlasts a detour round one block. */
+  /** Outlasts a detour around one block. */
   offRouteDurationMs: MINUTE_MS,
-  /** More than a bus drives backwards along the shape to leave a station. */
+  /** More than a bus drives backward along the shape to leave a station. */
   reverseDistanceM: 200,
 } as const;
 
 export const WALKING = {
-  /** Below this, the rider or the bus is standing. */
-  minSpeedMps: 0.5,
   /** A brisk walk with speed noise. A bus exceeds it whenever it moves freely. */
   maxSpeedMps: 2.8,
-  /** Longer than a bus takes to pull into a layover bay. */
-  durationMs: MINUTE_MS,
-  /** Beyond the drift of a phone at rest. */
-  distanceM: 60,
+  /** Allows one missed fix in battery saver. A longer gap could hide a drive. */
+  maxGapMs: 35 * SECOND_MS,
+  /** Added to the fix's accuracy: farther than a bus creeps into a layover bay. */
+  distanceM: 75,
+  /** Covering that distance sooner is a bus crawling through a station. */
+  minDurationMs: 40 * SECOND_MS,
   /** Added to the fix's accuracy: wider than a street. */
   offsetM: 30,
 } as const;

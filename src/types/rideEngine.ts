@@ -39,7 +39,7 @@ const candidateSchema = z.object({
   mode: z.enum(['forward', 'reverse', 'offRoute']),
   /** With `offRoute`, where the rider left the shape. */
   progressM: z.number(),
-  /** Distance travelled since the candidate entered its mode. */
+  /** Distance traveled since the candidate entered its mode. */
   travelM: z.number(),
   /** Disagreement with the fixes so far, relative to the best candidate. */
   cost: z.number(),
@@ -72,8 +72,8 @@ const journeySchema = z.object({
   isWrongBus: z.boolean(),
   hasDrivenOffRoute: z.boolean(),
   offRouteSinceMs: z.number().nullable(),
-  /** The current run of fixes at walking speed, which started at `origin` on the route. */
-  walk: z.object({ origin: vertexSchema, durationMs: z.number() }).nullable(),
+  /** Where the current run of fixes at walking speed or less started. */
+  walkOrigin: fixSchema.extend({ progressM: z.number() }).nullable(),
 });
 
 export const rideStateSchema = z.object({

@@ -32,7 +32,7 @@ function followShape(from: Candidate, { mode, progressM }: Target, movement: Mov
   return { patternIndex: from.patternIndex, mode, progressM, travelM: from.travelM + advanceM, cost };
 }
 
-/** Joining the shape after a detour or a short cut: the more of it is skipped, the less likely. */
+/** Joining the shape after a detour or a shortcut: the more of it is skipped, the less likely. */
 function joinShape(from: Candidate, target: Target, movement: Movement, pattern: PlanPattern): Candidate {
   const { mode, progressM } = target;
   const advanceM = progressM - from.progressM;
@@ -106,10 +106,7 @@ export function advanceCandidates(
         }),
       );
       const directionCost = mode === 'reverse' ? TRACKING.reverseCost * getEvidenceWeight(movement) : 0;
-      advanced.push({
-        ...best,
-        cost: best.cost + offsetCost + directionCost,
-      });
+      advanced.push({ ...best, cost: best.cost + offsetCost + directionCost });
     }
   }
   return advanced;

@@ -1,5 +1,6 @@
-import { ALIGHTING, TRACKING } from '../../constants/rideThresholds';
+import { ALIGHTING, SPEED, TRACKING } from '../../constants/rideThresholds';
 import { getDistanceM } from '../../utils/geo';
+import { SECOND_MS } from '../../utils/time';
 import { createPolyline, findProjections } from './polyline';
 import { countStopsLeft, getPattern, getStopsAhead, isEnRoute, isSignalWeak } from './rideQueries';
 import { type Observation, raiseAlert, type RideUpdate } from './rideUpdate';
@@ -37,13 +38,13 @@ export function detectAlightStopReached({ state }: RideUpdate, observation: Obse
 
 export function detectMissedStop(update: RideUpdate, observation: Observation): void {
   const { journey, match } = update.state;
-  if (journey.hasMissedStop || !observation.isVehicleSpeed) return;
+  if (journey.hasMissedStop || observation.confirmedSpeedMps <= SPEED.vehicleMps) return;
   const alongRouteM = match.mode === 'forward' ? -getRemainingM(update, observation) : 0;
   // The shape ends at a terminus, and a bus can turn off it after any stop.
   const hasLeftStop = journey.hasReachedAlightStop && alongRouteM > -ALIGHTING.arrivedRadiusM;
   const straightLineM = hasLeftStop ? getDistanceM(observation.fix, observation.pattern.alightStop.stop) : 0;
-  if (Math.max(alongRouteM, straightLineM) <= ALIGHTING.missedDistanceM + getExcessErrorM(observation))
-    return;
+  const pastStopM = Math.max(alongRouteM, straightLineM);
+  if (pastStopM <= ALIGHTING.missedDistanceM + getExcessErrorM(observation)) return;
   journey.hasMissedStop = true;
   raiseAlert(update, 'missedStop');
 }
@@ -73,6 +74,13 @@ function isApproachingAlightStop(update: RideUpdate, observation: Observation): 
   return remainingM + getExcessErrorM(observation) <= ALIGHTING.getOffDistanceM && -remainingM <= maxPastM;
 }
 
+/** True if the bus, at its previous speed, has had time to cover the rest of the route since the previous fix. */
+function couldHaveReachedAlightStop({ fix, previousFix, previousMatch, pattern }: Observation): boolean {
+  if (!previousFix || previousMatch.mode !== 'forward') return false;
+  const travelM = ((previousFix.speedMps ?? 0) * (fix.timeMs - previousFix.timeMs)) / SECOND_MS;
+  return previousMatch.progressM + travelM >= pattern.alightStop.progressM;
+}
+
 /** A bus can reach the stop from a detour, or without the last loop of its shape. */
 function isStandingAtAlightStop(update: RideUpdate, observation: Observation): boolean {
   const { fix, pattern, isSlow } = observation;
@@ -81,8 +89,10 @@ function isStandingAtAlightStop(update: RideUpdate, observation: Observation): b
   // The tracker follows only a moving bus off the route, so after a jump its origin is far away.
   if (!tracker || getDistanceM(tracker.origin, fix) > TRACKING.nearOriginM) return false;
   if (match.mode === 'offRoute' && match.travelM > TRACKING.radiusM) return true;
-  if (journey.ringBellMs === null || getRemainingM(update, observation) > ALIGHTING.maxLoopLengthM)
-    return false;
+  const isInLastLoop = getRemainingM(update, observation) <= ALIGHTING.maxLoopLengthM;
+  if (journey.ringBellMs === null || !isInLastLoop) return false;
+  // The whole loop can fall between two fixes.
+  if (couldHaveReachedAlightStop(observation)) return true;
   // The bus could be waiting on its way into the loop, unless the fix is clear of that part of the shape.
   const projections = findProjections(pattern.polyline, fix, TRACKING.shapeErrorM + fix.accuracyM / 2);
   return projections.every(({ progressM }) => progressM > match.progressM + ALIGHTING.sameStopDistanceM);
@@ -97,13 +107,18 @@ export function detectGetOff(update: RideUpdate, observation: Observation): void
   }
 }
 
+function isAtAlightStop(update: RideUpdate, observation: Observation): boolean {
+  const distanceM = getDistanceM(observation.fix, observation.pattern.alightStop.stop);
+  if (update.state.match.mode !== 'forward') return distanceM <= ALIGHTING.arrivedRadiusM;
+  // On its way around a turning loop, a bus can wait within `arrivedRadiusM` in a straight line.
+  const alongRouteM = Math.abs(getRemainingM(update, observation));
+  return alongRouteM <= ALIGHTING.arrivedRadiusM || distanceM <= ALIGHTING.sameStopDistanceM;
+}
+
 export function detectArrival(update: RideUpdate, observation: Observation): void {
   const { state } = update;
   if (state.phase !== 'alight' || state.journey.hasMissedStop || !observation.isSlow) return;
-  const alongRouteM =
-    state.match.mode === 'forward' ? Math.abs(getRemainingM(update, observation)) : Infinity;
-  const straightLineM = getDistanceM(observation.fix, observation.pattern.alightStop.stop);
-  if (Math.min(alongRouteM, straightLineM) > ALIGHTING.arrivedRadiusM) return;
+  if (!isAtAlightStop(update, observation)) return;
   state.phase = 'arrived';
   state.journey.arrivedMs = update.timeMs;
   state.journey.hasReachedAlightStop = true;

@@ -1,4 +1,4 @@
-import { BOARDING, SPEED } from '../../constants/rideThresholds';
+import { BOARDING, SPEED, WALKING } from '../../constants/rideThresholds';
 import { getDistanceM } from '../../utils/geo';
 import { SECOND_MS } from '../../utils/time';
 import { createJourney } from './createRideState';
@@ -38,7 +38,7 @@ export function expireDeclinedVehicle({ state, timeMs }: RideUpdate, observation
   }
 }
 
-/** A car that passed the stop and turned round, or a wrong bus, has brought the rider back. */
+/** A car that passed the stop and turned around, or a wrong bus, has brought the rider back. */
 export function detectReturnToStop({ state }: RideUpdate, observation: Observation): void {
   const { journey, match } = state;
   if (!isEnRoute(state) || (journey.departedMs === null && !journey.isWrongBus)) return;
@@ -72,14 +72,18 @@ function hasUnconfirmedBusLeft({ state }: RideUpdate, observation: Observation):
   return isVehicleSpeed && state.match.progressM > boardM + distanceM;
 }
 
-/** On a short leg, a gap can hide all of the driving. The previous fix must agree, which rules out a jump. */
+/**
+ * On a short leg, a gap can hide all of the driving: the rider is then farther along the route than a walk
+ * explains. The previous fix must agree, which rules out a jump.
+ */
 function hasBusLeftDuringGap({ state }: RideUpdate, observation: Observation): boolean {
   const { previousFix, previousMatch, pattern } = observation;
   if (state.seenAtStopMs === null || !previousFix || previousMatch.mode !== 'forward') return false;
   const { progressM: boardM, stop } = pattern.boardStop;
   if (Math.min(previousMatch.progressM, state.match.progressM) < boardM + BOARDING.distanceM) return false;
   const minTravelM = getDistanceM(stop, previousFix) - BOARDING.atStopRadiusM - 2 * previousFix.accuracyM;
-  return minTravelM > (SPEED.vehicleMps * (previousFix.timeMs - state.seenAtStopMs)) / SECOND_MS;
+  const elapsedMs = Math.max(BOARDING.minGapMs, previousFix.timeMs - state.seenAtStopMs);
+  return minTravelM > (WALKING.maxSpeedMps * elapsedMs) / SECOND_MS;
 }
 
 /** A rider who was never seen at the stop may be in a car on the way there. */

@@ -17,7 +17,7 @@ export function createJourney(): Journey {
     isWrongBus: false,
     hasDrivenOffRoute: false,
     offRouteSinceMs: null,
-    walk: null,
+    walkOrigin: null,
   };
 }
 

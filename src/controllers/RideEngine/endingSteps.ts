@@ -1,6 +1,7 @@
-import { ALIGHTING, SIGNAL, TICKS, WALKING } from '../../constants/rideThresholds';
+import { ALIGHTING, TICKS, WALKING } from '../../constants/rideThresholds';
 import type { RideState } from '../../types/rideEngine';
 import { getDistanceM } from '../../utils/geo';
+import { SECOND_MS } from '../../utils/time';
 import { isSignalWeak } from './rideQueries';
 import { type Observation, raiseAlert, type RideUpdate } from './rideUpdate';
 
@@ -21,34 +22,29 @@ export function endTrip({ state }: RideUpdate): void {
   else state.outcome = state.phase === 'arrived' ? 'arrived' : 'ended';
 }
 
-/** Extends the run of fixes at walking speed. It can only start on the route, where a bus lets riders off. */
-function measureWalk({ state }: RideUpdate, { fix, previousFix, offsetM }: Observation): void {
-  const { journey, match } = state;
-  if (!previousFix || fix.speedMps === null || fix.speedMps > WALKING.maxSpeedMps) {
-    journey.walk = null;
-  } else if (journey.walk) {
-    const elapsedMs = fix.timeMs - previousFix.timeMs;
-    const isWalking = fix.speedMps >= WALKING.minSpeedMps && elapsedMs <= SIGNAL.speedValidityMs;
-    // Standing counts against the walk, so that speed noise during a layover does not add up.
-    const durationMs = Math.max(0, journey.walk.durationMs + (isWalking ? elapsedMs : -elapsedMs));
-    journey.walk = { ...journey.walk, durationMs };
-  } else if (offsetM <= WALKING.offsetM + fix.accuracyM) {
-    journey.walk = { origin: { lat: fix.lat, lon: fix.lon, progressM: match.progressM }, durationMs: 0 };
-  }
+/** Tests the distance as well as the speed, which is unknown on some phones and 0 after a jump. */
+function isWithinWalkingSpeed({ fix, previousFix }: Observation): boolean {
+  if (!previousFix || (fix.speedMps ?? 0) > WALKING.maxSpeedMps) return false;
+  const elapsedMs = fix.timeMs - previousFix.timeMs;
+  const maxDistanceM = (WALKING.maxSpeedMps * elapsedMs) / SECOND_MS + previousFix.accuracyM + fix.accuracyM;
+  return elapsedMs <= WALKING.maxGapMs && getDistanceM(previousFix, fix) <= maxDistanceM;
 }
 
 /** A bus in a queue also moves at walking speed, but only forward along its route. */
 export function detectWalkingAway(update: RideUpdate, observation: Observation): void {
-  const { state } = update;
-  if (!wasToldToGetOff(state) || state.journey.isWrongBus) return;
-  measureWalk(update, observation);
-  const { walk } = state.journey;
+  const { journey, match } = update.state;
   const { fix, offsetM } = observation;
-  if (!walk || walk.durationMs < WALKING.durationMs || getDistanceM(walk.origin, fix) < WALKING.distanceM)
+  if (!wasToldToGetOff(update.state) || !isWithinWalkingSpeed(observation)) {
+    journey.walkOrigin = null;
     return;
-  const hasLeftRoute = offsetM > WALKING.offsetM + fix.accuracyM;
-  const hasTurnedBack = state.match.progressM < walk.origin.progressM - WALKING.distanceM;
-  if (hasLeftRoute || hasTurnedBack) leaveBus(update);
+  }
+  const origin = journey.walkOrigin ?? { ...fix, progressM: match.progressM };
+  journey.walkOrigin = origin;
+  if (getDistanceM(origin, fix) < WALKING.distanceM + fix.accuracyM) return;
+  const isOffRoute = offsetM > WALKING.offsetM + fix.accuracyM;
+  const hasTurnedBack = match.progressM < origin.progressM - WALKING.distanceM;
+  if (fix.timeMs - origin.timeMs < WALKING.minDurationMs) journey.walkOrigin = null;
+  else if (isOffRoute || hasTurnedBack) leaveBus(update);
 }
 
 /** Infinity unless the rider has arrived and may still be aboard. */

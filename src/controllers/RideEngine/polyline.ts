@@ -5,14 +5,26 @@ import { getDistanceM } from '../../utils/geo';
 /** The point of a polyline, or of one segment, that is nearest to a position. */
 export type Projection = { progressM: number; offsetM: number; side: 'left' | 'right' };
 
+/** The scale of a plane around `lat`. Within 30 km of it, distances are right to about 0.5%. */
+function getScale(lat: number) {
+  return {
+    metersPerLon: getDistanceM({ lat, lon: 0 }, { lat, lon: 1 }),
+    metersPerLat: getDistanceM({ lat: lat - 0.5, lon: 0 }, { lat: lat + 0.5, lon: 0 }),
+  };
+}
+
 /** Measures a shape and drops its repeated points. */
 export function createPolyline(shape: Coordinate[]): Vertex[] {
+  const { metersPerLon, metersPerLat } = getScale(shape[Math.floor(shape.length / 2)]?.lat ?? 0);
   const polyline: Vertex[] = [];
   let previous: Vertex | undefined;
-  for (const point of shape) {
-    const progressM = previous ? previous.progressM + getDistanceM(previous, point) : 0;
-    if (previous && progressM === previous.progressM) continue;
-    previous = { lat: point.lat, lon: point.lon, progressM };
+  for (const { lat, lon } of shape) {
+    if (previous?.lat === lat && previous.lon === lon) continue;
+    const progressM = previous
+      ? previous.progressM +
+        Math.hypot((lon - previous.lon) * metersPerLon, (lat - previous.lat) * metersPerLat)
+      : 0;
+    previous = { lat, lon, progressM };
     polyline.push(previous);
   }
   return polyline;
@@ -24,13 +36,13 @@ function getVertex(polyline: Vertex[], index: number): Vertex {
   return vertex;
 }
 
-/** Binary search for the segment that contains `progressM`, clamped to the polyline. */
-function findSegmentIndex(polyline: Vertex[], progressM: number): number {
-  let low = 0;
+/** Binary search from `minIndex` for the segment that contains `progressM`, clamped to the polyline. */
+function findSegmentIndex(polyline: Vertex[], progressM: number, minIndex = 0): number {
+  let low = minIndex;
   let high = polyline.length - 2;
   while (low < high) {
     const middle = (low + high + 1) >> 1;
-    if (getVertex(polyline, middle).progressM <= progressM) low = middle;
+    if ((polyline[middle]?.progressM ?? Infinity) <= progressM) low = middle;
     else high = middle - 1;
   }
   return low;
@@ -39,7 +51,7 @@ function findSegmentIndex(polyline: Vertex[], progressM: number): number {
 /** The segment to search after `index`. One that is `excessM` outside a radius rules out that much of the polyline. */
 function findNextSegmentIndex(polyline: Vertex[], index: number, excessM: number): number {
   if (excessM <= 0) return index + 1;
-  return Math.max(index + 1, findSegmentIndex(polyline, getVertex(polyline, index + 1).progressM + excessM));
+  return findSegmentIndex(polyline, getVertex(polyline, index + 1).progressM + excessM, index + 1);
 }
 
 function interpolateVertex(polyline: Vertex[], progressM: number): Vertex {
@@ -63,12 +75,11 @@ export function slicePolyline(polyline: Vertex[], startM: number, endM: number):
 }
 
 /**
- * Returns a function that measures a segment against `position`, in a plane centred on it.
+ * Returns a function that measures a segment against `position`, in a plane centered on it.
  * `alongM` and `acrossM` locate `position` relative to the segment's start and direction.
  */
 function createSegmentMeasurer({ lat, lon }: Coordinate) {
-  const metersPerLon = getDistanceM({ lat, lon: 0 }, { lat, lon: 1 });
-  const metersPerLat = getDistanceM({ lat: lat - 0.5, lon }, { lat: lat + 0.5, lon });
+  const { metersPerLon, metersPerLat } = getScale(lat);
   return function measureSegment(start: Vertex, end: Vertex) {
     const x = (lon - start.lon) * metersPerLon;
     const y = (lat - start.lat) * metersPerLat;

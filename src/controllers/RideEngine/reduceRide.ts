@@ -64,7 +64,7 @@ function applyFix(update: RideUpdate, fix: Fix): void {
   const { signal, accepted } = filterFix(state.signal, fix);
   state.signal = signal;
   if (accepted) {
-    const observation = trackPosition(update, accepted.fix, accepted.previousFix);
+    const observation = trackPosition(update, accepted);
     VEHICLE_STEPS.forEach((step) => step(update, observation));
     const isUnderway = state.journey.departedMs !== null && !state.journey.isWrongBus;
     if (isUnderway) JOURNEY_STEPS.forEach((step) => step(update, observation));

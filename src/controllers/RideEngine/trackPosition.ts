@@ -6,7 +6,7 @@ import { SECOND_MS } from '../../utils/time';
 import { advanceCandidates, type Movement } from './advanceCandidates';
 import { findProjections } from './polyline';
 import { getPattern } from './rideQueries';
-import type { Observation, RideUpdate } from './rideUpdate';
+import type { AcceptedFix, Observation, RideUpdate } from './rideUpdate';
 import { selectMatch } from './selectMatch';
 
 type Tracker = NonNullable<RideState['tracker']>;
@@ -37,7 +37,8 @@ function measureMovement(tracker: Tracker, fix: Fix, previousFix: Fix | null): M
 }
 
 /** Matches an accepted fix to the route, and updates `state.tracker` and `state.match`. */
-export function trackPosition({ plan, state }: RideUpdate, fix: Fix, previousFix: Fix | null): Observation {
+export function trackPosition({ plan, state }: RideUpdate, accepted: AcceptedFix): Observation {
+  const { fix, previousFix } = accepted;
   const boardStopDistanceM = getDistanceM(fix, getPattern(plan, 0).boardStop.stop);
   const isVehicleSpeed = fix.speedMps !== null && fix.speedMps > SPEED.vehicleMps;
   const isAtBoardStop = boardStopDistanceM <= BOARDING.atStopRadiusM && !isVehicleSpeed;
@@ -65,8 +66,7 @@ export function trackPosition({ plan, state }: RideUpdate, fix: Fix, previousFix
   }
 
   return {
-    fix,
-    previousFix,
+    ...accepted,
     previousMatch,
     pattern: getPattern(plan, state.match.patternIndex),
     offsetM: Math.min(...results.flatMap(({ projections }) => projections.map(({ offsetM }) => offsetM))),

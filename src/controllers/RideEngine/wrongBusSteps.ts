@@ -9,7 +9,7 @@ function measureOffRouteTime({ state: { journey }, timeMs }: RideUpdate, observa
   journey.offRouteSinceMs = isOffRoute ? (journey.offRouteSinceMs ?? timeMs) : null;
 }
 
-function isTravellingInReverse({ state: { match } }: RideUpdate, observation: Observation): boolean {
+function isTravelingInReverse({ state: { match } }: RideUpdate, observation: Observation): boolean {
   const behindStopM = observation.pattern.boardStop.progressM - match.progressM;
   return (
     match.mode === 'reverse' &&
@@ -27,7 +27,7 @@ export function detectWrongBus(update: RideUpdate, observation: Observation): vo
   measureOffRouteTime(update, observation);
   if (journey.isWrongBus || journey.hasMissedStop || state.phase === 'arrived') return;
   const offRouteMs = timeMs - (journey.offRouteSinceMs ?? timeMs);
-  if (offRouteMs < WRONG_BUS.offRouteDurationMs && !isTravellingInReverse(update, observation)) return;
+  if (offRouteMs < WRONG_BUS.offRouteDurationMs && !isTravelingInReverse(update, observation)) return;
   journey.isWrongBus = true;
   if (!isAboard(state)) state.phase = 'onBoard';
   raiseAlert(update, 'wrongBus');

@@ -1,4 +1,4 @@
-import { createLegShape, createStraightLeg, createWaitingRide } from './rideFixtures';
+import { createCoordinate, createLegShape, createStraightLeg, createWaitingRide } from './rideFixtures';
 
 describe('the bell', () => {
   test.each([1, 5, 15])('comes in order with a fix every %i s', (intervalS) => {
@@ -36,6 +36,11 @@ describe('the bell', () => {
   test('waits for a bus that pulls in just beyond the previous stop', () => {
     const ride = createWaitingRide().driveTo(1500).driveTo(1530, 0, 4).standFor(60);
     expect(ride.status.instructionKind).toBe('stayOnBus');
+  });
+
+  test('waits when the position of a bus that stands at the previous stop drifts ahead', () => {
+    const ride = createWaitingRide().driveTo(1500).standFor(10);
+    expect(ride.sendFix({ ...createCoordinate(1565), accuracyM: 20 }).findAlerts('ringBell')).toEqual([]);
   });
 
   test('needs more distance from an inaccurate fix', () => {

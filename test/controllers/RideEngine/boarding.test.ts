@@ -1,4 +1,4 @@
-import { createStraightLeg, createWaitingRide, TestRide } from './rideFixtures';
+import { createCoordinate, createStraightLeg, createWaitingRide, TestRide } from './rideFixtures';
 
 describe('going to the stop', () => {
   test('reports the distance to the stop', () => {
@@ -91,11 +91,21 @@ describe('automatic boarding', () => {
     expect(ride.alertKinds).toEqual(['atStop', 'boarded', 'ringBell']);
   });
 
-  test('guides a rider whose whole short ride falls in a signal gap', () => {
-    const ride = createWaitingRide({ patterns: [createStraightLeg([0, 400])] });
-    ride.runWithoutSignal(() => ride.driveTo(400)).standFor(10);
-    expect(ride.alertKinds).toEqual(['atStop', 'boarded', 'alight', 'arrived']);
+  test('does not board a rider on foot whose position drifts ahead', () => {
+    const ride = createWaitingRide().walkTo(39);
+    ride.fixOverrides = { accuracyM: 20 };
+    ride.walkTo(45.5).sendFix({ ...createCoordinate(115), speedMps: 1.3 });
+    expect(ride.sendFix({ ...createCoordinate(120), speedMps: 1.3 }).findAlerts('boarded')).toEqual([]);
   });
+
+  test.each([0, 55])(
+    'guides a rider whose short ride, after %i s of waiting, falls in a signal gap',
+    (waitS) => {
+      const ride = createWaitingRide({ patterns: [createStraightLeg([0, 400])] });
+      ride.runWithoutSignal(() => ride.standFor(waitS).driveTo(400)).standFor(10);
+      expect(ride.alertKinds).toEqual(['atStop', 'boarded', 'alight', 'arrived']);
+    },
+  );
 });
 
 describe('confirmOnBus', () => {

@@ -1,4 +1,10 @@
-import { createArrivedRide, createLegShape, createMissedRide, createWaitingRide } from './rideFixtures';
+import {
+  createArrivedRide,
+  createCoordinate,
+  createLegShape,
+  createMissedRide,
+  createWaitingRide,
+} from './rideFixtures';
 
 const TERMINUS_LEG = createLegShape([[0], [2000]], [[0], [1500], [2000]]);
 
@@ -21,6 +27,25 @@ describe('after arriving', () => {
     ['back along the route', 1880, 0],
   ])('ends when the rider walks %s', (_, x, y) => {
     expect(createArrivedRide().walkTo(x, y).status.instructionKind).toBe('offBus');
+  });
+
+  test.each([1, 5, 15])(
+    'ends when the rider walks away and the phone reports no speed, at %i s',
+    (intervalS) => {
+      const ride = createArrivedRide({ intervalS });
+      ride.fixOverrides = { speedMps: null, accuracyM: 10 };
+      expect(ride.walkTo(2000, 130).status.instructionKind).toBe('offBus');
+    },
+  );
+
+  test('does not take a jump for a walk', () => {
+    const ride = createArrivedRide({ intervalS: 15 }).standFor(60);
+    expect(ride.sendFix({ ...createCoordinate(2000, 150), accuracyM: 30 }).status.outcome).toBeNull();
+  });
+
+  test('does not take a crawl through a station for a walk', () => {
+    const ride = createWaitingRide().driveTo(1950).driveTo(1950, 120, 2.5).standFor(60);
+    expect(ride.status.outcome).toBeNull();
   });
 
   test('does not take a creeping bus for a walk', () => {
@@ -102,6 +127,13 @@ describe('a missed stop', () => {
   test('ends with an offBus alert when the rider walks back', () => {
     const ride = createMissedRide().driveTo(2500).standFor(10).walkTo(2380);
     expect([ride.status.instructionKind, ride.alertKinds.at(-1)]).toEqual(['stayHere', 'offBus']);
+  });
+
+  test('ends when the rider walks away past a terminus', () => {
+    const ride = createArrivedRide({ patterns: [TERMINUS_LEG] })
+      .driveTo(2000, 500)
+      .standFor(10);
+    expect(ride.walkTo(2120, 500).status.instructionKind).toBe('stayHere');
   });
 
   test('does not end while the bus stands or creeps', () => {

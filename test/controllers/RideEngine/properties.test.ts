@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { createRideState } from '../../../src/controllers/RideEngine/createRideState';
 import { reduceRide } from '../../../src/controllers/RideEngine/reduceRide';
-import { ridePlanSchema, rideStateSchema } from '../../../src/controllers/RideEngine/rideSchemas';
+import { ridePlanSchema, rideStateSchema } from '../../../src/types/rideEngine';
 import { createCoordinate, createWaitingRide } from './rideFixtures';
 
 const PARAMETERS = { seed: 7, numRuns: 150 };

@@ -3,12 +3,12 @@ import { createRideState } from '../../../src/controllers/RideEngine/createRideS
 import { getRideStatus } from '../../../src/controllers/RideEngine/getRideStatus';
 import { reduceRide } from '../../../src/controllers/RideEngine/reduceRide';
 
-/** The coordinate `x` metres east and `y` metres north of a point on the equator. */
+/** The coordinate `x` meters east and `y` meters north of a point on the equator. */
 export function createCoordinate(x, y = 0) {
   return { lat: y / 110_574.3, lon: 10 + x / 111_319.5 };
 }
 
-/** Points are `[x, y]` in metres. A stop's id is its position, unless a third element gives one. */
+/** Points are `[x, y]` in meters. A stop's id is its position, unless a third element gives one. */
 export function createLegShape(points, stopPoints, boardIndex = 0, alightIndex = stopPoints.length - 1) {
   const stops = stopPoints.map(([x, y = 0, id = `${x},${y}`]) => ({
     ...createCoordinate(x, y),
@@ -98,8 +98,8 @@ export class TestRide {
     return this.sendInput({ type: 'vehicleStatus', timeMs: this.timeMs, stoppedAtStopId });
   }
 
-  standFor(durationS) {
-    for (let elapsedS = 0; elapsedS < durationS; elapsedS += this.fixIntervalS) this.sendFix({});
+  standFor(durationS, overrides = {}) {
+    for (let elapsedS = 0; elapsedS < durationS; elapsedS += this.fixIntervalS) this.sendFix(overrides);
     return this;
   }
 

@@ -1,4 +1,10 @@
-import { createLegShape, createStraightLeg, createWaitingRide, STRAIGHT_LEG } from './rideFixtures';
+import {
+  createCoordinate,
+  createLegShape,
+  createStraightLeg,
+  createWaitingRide,
+  STRAIGHT_LEG,
+} from './rideFixtures';
 
 /** Out along a street and back, with the stop at 500 served both ways. */
 const OUT_AND_BACK_LEG = createLegShape(
@@ -45,6 +51,27 @@ describe('shapes that meet themselves', () => {
       .driveTo(800)
       .driveTo(800, 450);
     expect(ride.alertKinds).toEqual(['atStop', 'boarded']);
+  });
+});
+
+describe('a turning loop before the stop', () => {
+  /** The route passes 15 m from the rider's stop, and reaches it 135 m later. */
+  const patterns = [createLegShape([[0], [1060], [1060, 15], [1000, 15]], [[0], [500], [1000, 15]])];
+
+  test('gives "Get off now" when the whole loop falls between two fixes', () => {
+    const ride = createWaitingRide({ patterns, intervalS: 15 }).driveTo(990, 0, 12);
+    ride.sendFix({ ...createCoordinate(1000, 7), accuracyM: 10 });
+    expect(ride.findAlerts('alight')).toHaveLength(1);
+  });
+
+  test('does not give it to a bus that waits on its way in', () => {
+    expect(createWaitingRide({ patterns }).driveTo(1000).standFor(60).findAlerts('alight')).toEqual([]);
+  });
+
+  test('does not count a wait inside the loop as arriving', () => {
+    const leg = createLegShape([[0], [1020], [1020, 35], [1000, 35]], [[0], [500], [1000, 35]]);
+    const ride = createWaitingRide({ patterns: [leg] }).driveTo(1000);
+    expect(ride.standFor(20).status.instructionKind).toBe('getOff');
   });
 });
 

@@ -67,6 +67,10 @@ describe('bad fixes', () => {
     const ride = new TestRide().sendFix({ lat: 50, lon: -100 }).standFor(45).driveTo(2000).standFor(5);
     expect(ride.alertKinds).toEqual(FULL_RIDE_KINDS);
   });
+
+  test('a wrong first fix yields to two fixes that agree', () => {
+    expect(new TestRide().sendFix(createCoordinate(3000)).standFor(10).status.phase).toBe('waiting');
+  });
 });
 
 describe('unknown speed', () => {
@@ -79,6 +83,23 @@ describe('unknown speed', () => {
     const ride = new TestRide({ intervalS });
     ride.fixOverrides = { speedMps };
     expect(ride.standFor(30).driveTo(2000).standFor(30).alertKinds).toEqual(FULL_RIDE_KINDS);
+  });
+
+  test.each([1, 5, 15])('for a standing bus only, at %i s, still gives each alert', (intervalS) => {
+    const ride = new TestRide({ intervalS });
+    for (const x of [1500, 2000]) ride.standFor(30, { speedMps: null }).driveTo(x);
+    expect(ride.standFor(30, { speedMps: null }).alertKinds).toEqual(FULL_RIDE_KINDS);
+  });
+
+  test.each([
+    ['for a standing bus only', {}],
+    ['for every fix', { speedMps: null }],
+  ])('%s does not make a jump a missed stop', (_, fixOverrides) => {
+    const ride = new TestRide({ intervalS: 15 });
+    ride.fixOverrides = fixOverrides;
+    ride.standFor(30).driveTo(2000).standFor(30, { speedMps: null });
+    ride.sendFix({ ...createCoordinate(2000, 250), accuracyM: 30, speedMps: null });
+    expect(ride.standFor(30, { speedMps: null }).alertKinds).toEqual(FULL_RIDE_KINDS);
   });
 
   test('drift during a walk is not a missed stop', () => {

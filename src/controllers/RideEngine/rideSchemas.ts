@@ -1,1 +1,0 @@
-export { ridePlanSchema, rideStateSchema } from '../../types/rideEngine';
