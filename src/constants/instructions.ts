@@ -75,14 +75,19 @@ export function formatStopsLeft(stopsLeft: number): string {
   return `${formatCount(stopsLeft, 'stop')} left`;
 }
 
-function describeSafeAction(context: InstructionContext): string {
-  switch (context.phase) {
+function createWeakSignalText({ phase, trip, busNumber }: InstructionContext): InstructionText {
+  const title = 'Finding your place…';
+  switch (phase) {
     case 'walkingToStop':
-      return `Go to your stop:\n${context.trip.boardStop.name}`;
+      return createText(title, `Go to your stop:\n${trip.boardStop.name}`);
     case 'waiting':
-      return `Wait at your stop for bus ${context.busNumber}.`;
+      return createText(title, `Wait at your stop for bus ${busNumber}.`);
     default:
-      return `Stay on the bus.\nAsk the driver for ${context.trip.alightStop.name}.`;
+      return createText(
+        title,
+        'Stay on the bus.\nAsk the driver for your stop.',
+        `It is ${trip.alightStop.name}`,
+      );
   }
 }
 
@@ -201,7 +206,7 @@ export const INSTRUCTIONS = {
     icon: 'locate',
     gradient: 'brown',
     signal: 'step',
-    getText: (context) => createText('Finding your place…', describeSafeAction(context)),
+    getText: createWeakSignalText,
   },
 } as const satisfies Record<InstructionKind, Instruction>;
 

@@ -26,7 +26,7 @@ export function HelpersScreen({ navigation }: ScreenProps<'Helpers'>) {
       header={<Header title="Helpers" subtitle="Who the rider can call or text" onBack={navigation.goBack} />}
       footer={!isFull && addButton}
     >
-      <ScrollContent>
+      <ScrollContent isCentered={helpers.length === 0}>
         {helpers.length === 0 && (
           <StateCard
             icon="people"

@@ -30,7 +30,7 @@ export function BeforeRideSteps({ trip }: BeforeRideStepsProps) {
 
   const header = (
     <Header
-      title="Before you go"
+      title="Get ready"
       subtitle={isCompact ? undefined : `To ${trip.name}`}
       onBack={() => navigation.goBack()}
       action={<HelpButton />}

@@ -9,12 +9,12 @@ import { fitFontSize, getBalancedWidth } from '../../utils/textFitting';
 /** The share of the step's height that the title may take. The rest is for its detail and button. */
 const MAX_HEIGHT_RATIO = { standard: 0.26, long: 0.42 };
 /** Up to this length a title stays on one line, which leaves room for the picture. */
-const MAX_SINGLE_LINE_LENGTH = 11;
+const MAX_SINGLE_LINE_LENGTH = { standard: 11, shortArea: 16 };
 /** Only a caregiver's arrival instruction is longer. */
 const MAX_STANDARD_LENGTH = 30;
 
-function getMaxHeight(title: string, stepHeight: number, lineHeight: number): number {
-  if (title.length <= MAX_SINGLE_LINE_LENGTH) return lineHeight;
+function getMaxHeight(title: string, stepHeight: number, lineHeight: number, isShort: boolean): number {
+  if (title.length <= MAX_SINGLE_LINE_LENGTH[isShort ? 'shortArea' : 'standard']) return lineHeight;
   return stepHeight * MAX_HEIGHT_RATIO[title.length > MAX_STANDARD_LENGTH ? 'long' : 'standard'];
 }
 
@@ -27,7 +27,7 @@ type InstructionTitleProps = {
 };
 
 export function InstructionTitle({ title, color, align, horizontalInset }: InstructionTitleProps) {
-  const { width, height } = useStepArea();
+  const { width, height, isShort } = useStepArea();
   const preferredStyle = getScaledTextStyle('instruction', useTextScale());
   const lineHeightRatio = preferredStyle.lineHeight / preferredStyle.fontSize;
   const availableWidth = width - horizontalInset;
@@ -35,7 +35,7 @@ export function InstructionTitle({ title, color, align, horizontalInset }: Instr
     maxFontSize: preferredStyle.fontSize,
     lineHeightRatio,
     width: availableWidth,
-    height: getMaxHeight(title, height, preferredStyle.lineHeight),
+    height: getMaxHeight(title, height, preferredStyle.lineHeight, isShort),
   });
   const maxWidth = align === 'center' ? getBalancedWidth(title, fontSize, availableWidth) : availableWidth;
 

@@ -42,8 +42,10 @@ export function PictureStep({
   panel,
   children,
 }: PictureStepProps) {
-  const { detailVariant, fixedButtonCount, isDense } = useStepArea();
-  const { fixedActions, scrollingActions } = splitStepActions(actions, fixedButtonCount);
+  const { detailVariant, fixedButtonCount, isDense, isShort } = useStepArea();
+  // The photo matters more than a button that Help also has.
+  const shownActions = isShort ? actions.filter(({ effect }) => effect !== 'contact') : actions;
+  const { fixedActions, scrollingActions } = splitStepActions(shownActions, fixedButtonCount);
   const align = titleIcon ? 'center' : 'left';
   const horizontalInset = 2 * spacing.lg + (titleIcon ? TITLE_ICON_SIZE + spacing.md : 0);
   const buttonProps = { color: palette.accent, isDisabled: isPressGuarded };

@@ -1,4 +1,6 @@
 import { useRideView } from '../../hooks/Ride/useRideView';
+import { useStepArea } from '../../hooks/Ride/useStepArea';
+import { MaxTextScaleContext } from '../Common/AppText';
 import { AlightStopPanel } from './AlightStopPanel';
 import { BoardStopPanel } from './BoardStopPanel';
 import { BusPanel } from './BusPanel';
@@ -6,8 +8,7 @@ import { HelperPanel } from './HelperPanel';
 import { LastBusHome } from './LastBusHome';
 import { ProgressPanel } from './ProgressPanel';
 
-/** The secondary detail of the current step. */
-export function StepPanel() {
+function PanelContent() {
   const kind = useRideView(({ status }) => status.instructionKind);
   const phase = useRideView(({ status }) => status.phase);
 
@@ -38,4 +39,13 @@ export function StepPanel() {
       // The stop count is not shown aboard, because it may be out of date.
       return phase === 'waiting' ? <BusPanel /> : <AlightStopPanel hasThumbnail />;
   }
+}
+
+/** The secondary detail of the current step. On a small phone its text grows less, so that it stays in view. */
+export function StepPanel() {
+  return (
+    <MaxTextScaleContext value={useStepArea().panelMaxTextScale}>
+      <PanelContent />
+    </MaxTextScaleContext>
+  );
 }

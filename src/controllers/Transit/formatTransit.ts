@@ -26,14 +26,15 @@ export function splitHeadsign(
   routeShortName: string,
   headsign: string,
 ): { number: string; destination: string } {
-  const [, firstWord = '', destination = ''] =
-    /^([^\s:]+)[\s:\u2013\u2014-]*(.*)$/.exec(headsign.trim()) ?? [];
+  // Spaces let a long sign such as "Everson/Nooksack/Sumas" wrap between its words.
+  const sign = headsign.trim().replace(/\s*\/\s*/g, ' / ');
+  const [, firstWord = '', destination = ''] = /^([^\s:]+)[\s:\u2013\u2014-]*(.*)$/.exec(sign) ?? [];
   const signNumber = removeLeadingZeros(firstWord).toUpperCase();
   const routeNumber = removeLeadingZeros(routeShortName).toUpperCase();
   const isVariant = /\d$/.test(routeNumber) && signNumber.replace(/[A-Z]$/, '') === routeNumber;
   return signNumber === routeNumber || isVariant
     ? { number: firstWord, destination }
-    : { number: routeShortName, destination: headsign };
+    : { number: routeShortName, destination: sign };
 }
 
 /** "10:20 AM", in the agency's time zone. */

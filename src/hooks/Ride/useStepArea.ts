@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import { FIXED_BAR_MAX_TEXT_SCALE, type TextVariant } from '../../constants/typography';
+import { FIXED_BAR_MAX_TEXT_SCALE, MAX_TEXT_SCALE, type TextVariant } from '../../constants/typography';
 import { useTextScale } from '../useTextScale';
 
 /** In units of the text scale. A shorter area uses smaller text variants and drops optional content. */
@@ -14,6 +14,7 @@ export const StepAreaContext = createContext({ width: 0, height: 0 });
 export function useStepArea() {
   const { width, height } = useContext(StepAreaContext);
   const isDense = height / useTextScale() < MIN_REGULAR_HEIGHT;
+  const isShort = height < MIN_REGULAR_HEIGHT;
   const detailVariant: TextVariant = isDense ? 'captionStrong' : 'lead';
   const figureVariant: TextVariant = isDense ? 'label' : 'title';
   return {
@@ -22,7 +23,9 @@ export function useStepArea() {
     isDense,
     detailVariant,
     figureVariant,
+    isShort,
     fixedButtonCount: height < MIN_TWO_BUTTON_HEIGHT ? 1 : 2,
+    panelMaxTextScale: isShort ? FIXED_BAR_MAX_TEXT_SCALE : MAX_TEXT_SCALE,
     buttonMaxTextScale: isDense ? 1 : FIXED_BAR_MAX_TEXT_SCALE,
   };
 }
