@@ -49,6 +49,9 @@ export async function createDevEnvironment(baseServices: BaseServices) {
     MapView: createMapView(schedule),
   });
 
+  // A simulated ride runs faster than its sounds, so its fixes do not wait for them.
+  locationSource.setFixHandler(container.ride.processFixes);
+
   // The stored ride is restored first, so that a reload does not end its simulation.
   const { ride } = container;
   await ride.restoreRide();

@@ -10,7 +10,11 @@ export function createAppContainer(services: AppServices): AppContainer {
   const rideControllers = createRideControllers(services, dataControllers);
 
   // Set before any view mounts, because a headless start delivers fixes without one.
-  services.locationSource.setFixHandler(rideControllers.ride.processFixes);
+  services.locationSource.setFixHandler(async (fixes) => {
+    await rideControllers.ride.processFixes(fixes);
+    // Android destroys a headless runtime soon after the task ends, which would cut the alert off.
+    await rideControllers.ride.waitForAlert();
+  });
 
   return { services, ...dataControllers, ...rideControllers };
 }

@@ -1,5 +1,4 @@
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
@@ -36,8 +35,8 @@ export function AppShell() {
   if (!hasStarted) return null;
   return (
     <View style={styles.fill} onTouchStart={pin.recordActivity}>
-      <StatusBar style="dark" />
-      <View style={styles.fill} aria-hidden={isHelpOpen}>
+      {/* Unless `collapsable` is false, toggling `aria-hidden` re-parents the native stack on Android. */}
+      <View collapsable={false} style={styles.fill} aria-hidden={isHelpOpen}>
         <ErrorBoundary
           fallbackRender={({ resetErrorBoundary }) => (
             <RecoveryView problem="renderError" onRetry={resetErrorBoundary} />

@@ -14,7 +14,9 @@ export function CaregiverGuard({ onBack, children }: CaregiverGuardProps) {
 
   return (
     <>
-      <View style={isCaregiverMode ? styles.visible : styles.hidden}>{hasOpened && children}</View>
+      <View collapsable={false} style={isCaregiverMode ? styles.visible : styles.hidden}>
+        {hasOpened && children}
+      </View>
       {!isCaregiverMode && <UnlockView onBack={onBack} />}
     </>
   );

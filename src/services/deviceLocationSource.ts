@@ -72,7 +72,9 @@ export function createDeviceLocationSource(): LocationSource {
       await Location.requestBackgroundPermissionsAsync();
     },
     async getCurrentFix() {
-      return toFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+      // Android's settings dialog backgrounds the app, and screens request a fix on return, so it would loop.
+      const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
+      return toFix(await Location.getCurrentPositionAsync(options));
     },
     async getLastKnownFix() {
       const location = await Location.getLastKnownPositionAsync();

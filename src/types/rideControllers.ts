@@ -44,6 +44,8 @@ export type RideController = {
   startRide(trip: SavedTrip): Promise<void>;
   /** Restores the ride first, so it works after process death. It never rejects. */
   processFixes(fixes: Fix[]): Promise<void>;
+  /** Resolves once the latest alert's sound has played and its speech has started. It never rejects. */
+  waitForAlert(): Promise<void>;
   performAction(action: Exclude<RideAction, 'endTrip'>): Promise<void>;
   /** Ends the ride if it is still running, logs it and clears `view`. */
   closeRide(): Promise<void>;

@@ -19,6 +19,9 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps) {
         <Chip label={formatDistance(radiusM)} tone="brand" />
       </View>
       <Slider
+        // The native slider does not translate `aria-*` props.
+        accessibilityLabel="Alert distance"
+        accessibilityValue={{ text: formatDistance(radiusM) }}
         aria-label="Alert distance"
         aria-valuemin={CHECKPOINT_RADIUS_M.min}
         aria-valuemax={CHECKPOINT_RADIUS_M.max}

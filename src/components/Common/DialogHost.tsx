@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../../constants/theme';
@@ -13,7 +12,6 @@ import { ScrollContent } from './ScrollContent';
 /** Shows the dialog that `requestConfirmation` or `showMessage` opened. */
 export function DialogHost() {
   const dialog = useDialogStore((state) => state.dialog);
-  const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
 
   useEffect(() => () => closeDialog(), []);
@@ -25,7 +23,8 @@ export function DialogHost() {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      // iOS drops a modal that opens while the previous one is still fading out.
+      animationType="none"
       onRequestClose={() => closeDialog()}
     >
       <View style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   keys: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm, minHeight: targetSizes.rider },
   tallRow: { minHeight: targetSizes.rider + spacing.md },
-  emptyKey: { flex: 1 },
+  emptyKey: { flex: 1, minWidth: targetSizes.minimum },
 });

@@ -40,5 +40,5 @@ export function Countdown({ departure, minutesLeft, isLate }: CountdownProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  wait: { flexGrow: 1, flexShrink: 1 },
+  wait: { flexGrow: 1, maxWidth: '100%' },
 });

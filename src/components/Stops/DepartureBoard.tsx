@@ -37,6 +37,8 @@ export function DepartureBoard({ stop }: DepartureBoardProps) {
 
   return (
     <FlatList
+      // A detached Android map ignores changes to its pins.
+      removeClippedSubviews={false}
       data={departures}
       keyExtractor={getDepartureKey}
       // Lets a hardware keyboard scroll a list that has no control in it.

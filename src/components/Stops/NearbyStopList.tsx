@@ -24,6 +24,8 @@ export function NearbyStopList({ position, nearbyStops }: NearbyStopListProps) {
 
   return (
     <FlatList
+      // A detached Android map ignores changes to its pins.
+      removeClippedSubviews={false}
       data={nearbyStops}
       keyExtractor={({ stop }) => stop.id}
       windowSize={RENDER_WINDOW_SIZE}

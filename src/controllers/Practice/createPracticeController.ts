@@ -32,7 +32,7 @@ export function createPracticeController(
     const canMissStop = missedIndex === null && status.instructionKind === 'getOff';
     store.setState({ practice: { view, stepIndex, stepCount: listSteps().length, canMissStop } });
     const { signal } = INSTRUCTIONS[status.instructionKind];
-    void alertPlayer.playAlert(signal, instruction.speech, () => settings.store.getState().voice);
+    alertPlayer.playAlert(signal, instruction.speech, () => settings.store.getState().voice);
   }
 
   return {

@@ -7,6 +7,7 @@ export type AlertPlayer = ReturnType<typeof createAlertPlayer>;
 /** Sound, vibration and speech for rides and practice. Each fails alone, and none rejects. */
 export function createAlertPlayer({ soundPlayer, vibrator, speaker }: AppServices) {
   let latestAlertId = 0;
+  let playback = Promise.resolve();
 
   function stopSpeech(): void {
     latestAlertId += 1;
@@ -15,11 +16,15 @@ export function createAlertPlayer({ soundPlayer, vibrator, speaker }: AppService
 
   function speakText(speech: string): Promise<void> {
     latestAlertId += 1;
-    return runIgnoringErrors(() => speaker.speakText(speech));
+    return runIgnoringErrors(() => applyTimeout(speaker.speakText(speech), SERVICE_TIMEOUT_MS));
   }
 
   /** Speaks after the chime, unless a later alert has started meanwhile. */
-  async function playAlert(signal: AlertSignal, speech: string, isVoiceOn: () => boolean): Promise<void> {
+  async function playSignalAndSpeech(
+    signal: AlertSignal,
+    speech: string,
+    isVoiceOn: () => boolean,
+  ): Promise<void> {
     stopSpeech();
     const alertId = latestAlertId;
     void runIgnoringErrors(() => vibrator.vibrateAlert(signal));
@@ -27,5 +32,12 @@ export function createAlertPlayer({ soundPlayer, vibrator, speaker }: AppService
     if (alertId === latestAlertId && isVoiceOn()) await speakText(speech);
   }
 
-  return { playAlert, speakText, stopSpeech };
+  return {
+    speakText,
+    stopSpeech,
+    playAlert(signal: AlertSignal, speech: string, isVoiceOn: () => boolean): void {
+      playback = playSignalAndSpeech(signal, speech, isVoiceOn);
+    },
+    waitForPlayback: () => playback,
+  };
 }

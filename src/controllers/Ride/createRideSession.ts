@@ -127,7 +127,7 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
     if (!pendingAnnouncement || isStopped) return;
     const { signal, text } = pendingAnnouncement;
     pendingAnnouncement = null;
-    void alertPlayer.playAlert(signal, text.speech, options.isVoiceOn);
+    alertPlayer.playAlert(signal, text.speech, options.isVoiceOn);
     // Clearing first removes the progress notification and leaves the last alert visible.
     if (hasEnded()) await callService(() => notifier.cancelAllNotifications());
     if (!isStopped) await callService(() => notifier.sendNotification(signal, text.title, text.detail));
@@ -172,6 +172,7 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
     if (hasEnded()) {
       // iOS can suspend the app once tracking stops, so the last alert goes first.
       await Promise.all(effects);
+      await alertPlayer.waitForPlayback();
       if (!isStopped) await stopActivity();
     } else {
       pollServices(nowMs);
