@@ -1,12 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
 import { TEST_PIN } from '../dev/samples/testPin';
+import type { ClockPreset } from '../dev/state/clockPresets';
 import type { DevSwitches } from '../dev/state/devSwitches';
 import type { InstructionKind } from '../src/types/ride';
+import { START_TIME } from '../test/builders/startTime';
 import { findAxeViolations, findSmallTargets } from './accessibilityChecks';
 
-// A Tuesday morning in the sample town.
-const START_TIME = '2026-10-06T10:00:00-07:00';
 const SETTLE_DURATION_MS = 400;
 
 /** Drives the dev entry through its screens and `devControls`. */
@@ -24,7 +24,7 @@ export class AppDriver {
     await this.page.waitForFunction(
       () => globalThis.devControls?.container.data.store.getState().status === 'ready',
     );
-    await this.page.evaluate((isoTime) => devControls.fixClock(isoTime), START_TIME);
+    await this.fixClock(START_TIME);
     await this.applyTextSize();
   }
 
@@ -39,6 +39,54 @@ export class AppDriver {
 
   async setSwitches(changes: Partial<DevSwitches>) {
     await this.page.evaluate((switches) => devControls.setSwitches(switches), changes);
+  }
+
+  async fixClock(isoTime: string) {
+    await this.page.evaluate((time) => devControls.fixClock(time), isoTime);
+  }
+
+  async jumpClock(preset: ClockPreset) {
+    await this.page.evaluate((name) => devControls.jumpClock(name), preset);
+  }
+
+  async jumpToLastBus() {
+    await this.page.evaluate(() => devControls.jumpToLastBus());
+  }
+
+  async invalidateFirstTrip() {
+    await this.page.evaluate(() => devControls.invalidateFirstTrip());
+  }
+
+  async deleteRideLogs() {
+    await this.page.evaluate(() => devControls.container.rideLogs.deleteAllRideLogs());
+  }
+
+  /** Leaves no trip, helper or PIN, and does not reopen first run. */
+  async deleteAllData() {
+    await this.page.evaluate(async () => {
+      const { data, settings } = devControls.container;
+      await data.deleteAllData();
+      await settings.updateSettings({ isFirstRunComplete: true });
+    });
+    await this.applyTextSize();
+  }
+
+  /** Resolves with the new recovery code. */
+  createPin() {
+    return this.page.evaluate((pin) => devControls.container.pin.createPin(pin), TEST_PIN);
+  }
+
+  /** Makes every request for the current position stay pending. */
+  async stallCurrentFix() {
+    await this.setSwitches({ position: 'noFix' });
+    await this.page.evaluate(() => {
+      devControls.container.services.locationSource.getCurrentFix = () => new Promise(() => {});
+    });
+  }
+
+  /** The stand-ins' log of notifications, texts and calls, as JSON. */
+  getLogText() {
+    return this.page.evaluate(() => JSON.stringify(devControls.getLog()));
   }
 
   /** Skips the PIN pad. */
@@ -72,6 +120,12 @@ export class AppDriver {
 
   async expectText(text: string | RegExp) {
     await expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  }
+
+  /** Scrolls the last visible match to the top. `text` must equal the element's whole text. */
+  async scrollToText(text: string) {
+    const match = this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
+    await match.evaluate((element) => element.scrollIntoView());
   }
 
   /** Saves `screenshots/<size>/<name>.png`, and checks the screen's accessibility. */

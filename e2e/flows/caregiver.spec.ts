@@ -1,7 +1,6 @@
+import { NEW_PIN } from '../../test/builders/pins';
+import { advanceFirstRunTo, completeFirstRun } from '../firstRunActions';
 import { expect, test } from '../fixtures';
-import { advanceFirstRunTo, completeFirstRun } from './firstRunSteps';
-
-const NEW_PIN = '2468';
 
 test('first run ends locked, and the PIN reveals "Add trip"', async ({ app, page }) => {
   const addTripButton = page.getByRole('button', { name: 'Add trip' });

@@ -10,13 +10,13 @@ test('a rider texts the main helper and is back on the ride', async ({ app, page
   await app.pressButton('I am lost');
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('heading', { name: 'Stay on the bus' })).toBeVisible();
-  expect(JSON.stringify(await page.evaluate(() => devControls.getLog()))).toContain('I am lost.');
+  expect(await app.getLogText()).toContain('I am lost.');
 });
 
 test('the bell closes the driver card', async ({ app, page }) => {
   await app.pressButton('Show the driver');
   await app.expectText('Please tell me when we get to');
-  await page.evaluate(() => devControls.playRideUntil('ringBell'));
+  await app.playRideUntil('ringBell');
   await expect(page.getByRole('heading', { name: 'Ring the bell now' })).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import { expect, test } from '../fixtures';
-import { advancePracticeUntil, expectInstruction } from '../rideScreen';
+import { advancePracticeUntil, expectInstruction } from '../rideActions';
 
 const END_TRIP_HOLD_MS = 2000;
 
@@ -40,9 +40,7 @@ test('guides the rider after a missed stop', async ({ app, page }) => {
   await expectInstruction(page, 'Get off at the next stop');
 
   await app.pressButton('Text Sam');
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(devControls.getLog())))
-    .toContain('I missed my stop');
+  await expect.poll(() => app.getLogText()).toContain('I missed my stop');
   await app.pressButton('I am off the bus');
   await expectInstruction(page, 'Stay here');
 });

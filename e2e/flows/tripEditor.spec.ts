@@ -1,5 +1,5 @@
 import { expect, test } from '../fixtures';
-import { createTrip } from './createTrip';
+import { createTrip } from '../tripEditorActions';
 
 test.beforeEach(async ({ app }) => {
   await app.loadSamples();

@@ -1,19 +1,13 @@
-import type { Page } from '@playwright/test';
-
+import { TEST_PIN } from '../../dev/samples/testPin';
+import { NEW_PIN, WRONG_PIN } from '../../test/builders/pins';
 import { test } from '../fixtures';
-
-const WRONG_PIN = '9999';
-
-function scrollToText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
-}
 
 test.beforeEach(({ app }) => app.loadSamples());
 
 test.describe('locked', () => {
   test('PIN pad', async ({ app }) => {
     await app.openTab('Caregiver');
-    await app.enterPin('12');
+    await app.enterPin(TEST_PIN.slice(0, 2));
     await app.captureScreen('pin-pad');
   });
 
@@ -31,13 +25,8 @@ test.describe('locked', () => {
     await app.captureScreen('pin-lockout');
   });
 
-  test('no stored PIN', async ({ app, page }) => {
-    await page.evaluate(async () => {
-      const { data, settings } = devControls.container;
-      const { textScale } = settings.store.getState();
-      await data.deleteAllData();
-      await settings.updateSettings({ isFirstRunComplete: true, textScale });
-    });
+  test('no stored PIN', async ({ app }) => {
+    await app.deleteAllData();
     await app.openTab('Caregiver');
     await app.expectText('This phone has no PIN');
     await app.captureScreen('pin-missing');
@@ -53,12 +42,12 @@ test.describe('locked', () => {
   });
 
   test('new recovery code', async ({ app, page }) => {
-    const recoveryCode = await page.evaluate((pin) => devControls.container.pin.createPin(pin), WRONG_PIN);
+    const recoveryCode = await app.createPin();
     await app.openTab('Caregiver');
     await app.pressButton('Forgot PIN?');
     await page.getByLabel('Recovery code').fill(recoveryCode);
     await app.pressButton('Check the code');
-    await app.enterPin('24682468');
+    await app.enterPin(NEW_PIN.repeat(2));
     await app.expectText('Write this code down');
     await app.captureScreen('pin-reset-new-code');
   });
@@ -70,18 +59,18 @@ test.describe('unlocked', () => {
     await app.openTab('Caregiver');
   });
 
-  test('hub', async ({ app, page }) => {
-    await page.evaluate(() => devControls.invalidateFirstTrip());
+  test('hub', async ({ app }) => {
+    await app.invalidateFirstTrip();
     await app.captureScreen('caregiver-hub');
   });
 
-  test('settings', async ({ app, page }) => {
+  test('settings', async ({ app }) => {
     await app.setSwitches({ notifications: 'blocked' });
     await app.pressButton(/^Settings/);
     await app.captureScreen('settings');
-    await scrollToText(page, 'Phone permissions');
+    await app.scrollToText('Phone permissions');
     await app.captureScreen('settings-permissions');
-    await scrollToText(page, 'About');
+    await app.scrollToText('About');
     await app.captureScreen('settings-about');
   });
 
@@ -100,7 +89,7 @@ test.describe('unlocked', () => {
   test('changed PIN', async ({ app }) => {
     await app.pressButton(/^Settings/);
     await app.pressButton('Change PIN');
-    await app.enterPin('24682468');
+    await app.enterPin(NEW_PIN.repeat(2));
     await app.captureScreen('pin-changed');
   });
 
@@ -110,12 +99,12 @@ test.describe('unlocked', () => {
     await app.captureScreen('consent');
   });
 
-  test('export', async ({ app, page }) => {
+  test('export', async ({ app }) => {
     await app.pressButton(/^Settings/);
     await app.pressButton('Export ride log');
     await app.captureScreen('export');
     await app.pressButton('Share the file');
-    await scrollToText(page, 'The first rows');
+    await app.scrollToText('The first rows');
     await app.captureScreen('export-shared');
   });
 
@@ -126,30 +115,30 @@ test.describe('unlocked', () => {
     await app.captureScreen('export-no-consent');
   });
 
-  test('export without rides', async ({ app, page }) => {
-    await page.evaluate(() => devControls.container.rideLogs.deleteAllRideLogs());
+  test('export without rides', async ({ app }) => {
+    await app.deleteRideLogs();
     await app.pressButton(/^Settings/);
     await app.pressButton('Export ride log');
     await app.captureScreen('export-empty');
   });
 
-  test('ride history', async ({ app, page }) => {
+  test('ride history', async ({ app }) => {
     await app.pressButton(/^Ride history/);
     await app.captureScreen('ride-history');
-    await scrollToText(page, '5 rides');
+    await app.scrollToText('5 rides');
     await app.captureScreen('ride-history-list');
   });
 
-  test('ride details', async ({ app, page }) => {
+  test('ride details', async ({ app }) => {
     await app.pressButton(/^Ride history/);
     await app.pressButton(/Missed the stop/);
     await app.captureScreen('ride-detail');
-    await scrollToText(page, 'Told to get off');
+    await app.scrollToText('Told to get off');
     await app.captureScreen('ride-detail-timeline');
   });
 
-  test('empty ride history', async ({ app, page }) => {
-    await page.evaluate(() => devControls.container.rideLogs.deleteAllRideLogs());
+  test('empty ride history', async ({ app }) => {
+    await app.deleteRideLogs();
     await app.pressButton(/^Ride history/);
     await app.captureScreen('ride-history-empty');
   });

@@ -1,5 +1,7 @@
+import { TEST_PIN } from '../../dev/samples/testPin';
+import { WRONG_PIN } from '../../test/builders/pins';
+import { advanceFirstRunTo } from '../firstRunActions';
 import { test } from '../fixtures';
-import { advanceFirstRunTo } from '../flows/firstRunSteps';
 
 for (const [name, heading] of [
   ['welcome', 'NextBell'],
@@ -19,7 +21,7 @@ for (const [name, heading] of [
 
 test('PINs that differ', async ({ app, page }) => {
   await advanceFirstRunTo(page, 'Caregiver PIN');
-  await app.enterPin('12344321');
+  await app.enterPin(TEST_PIN + WRONG_PIN);
   await app.expectText('The two PINs were not the same');
   await app.captureScreen('first-run-pin-mismatch');
 });

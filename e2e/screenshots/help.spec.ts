@@ -16,13 +16,8 @@ test('emergency call', async ({ app, page }) => {
   await app.captureScreen('help-emergency');
 });
 
-test('help without a helper', async ({ app, page }) => {
-  await page.evaluate(async () => {
-    const { data, settings } = devControls.container;
-    const { textScale } = settings.store.getState();
-    await data.deleteAllData();
-    await settings.updateSettings({ isFirstRunComplete: true, textScale });
-  });
+test('help without a helper', async ({ app }) => {
+  await app.deleteAllData();
   await app.pressButton('Help');
   await app.captureScreen('help-no-helper');
 });

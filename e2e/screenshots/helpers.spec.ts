@@ -20,15 +20,10 @@ test('helper list', async ({ app, page }) => {
   await app.captureScreen('helpers-full');
 });
 
-test('no helpers', async ({ app, page }) => {
-  await page.evaluate(async () => {
-    const { data, settings, pin } = devControls.container;
-    const { textScale } = settings.store.getState();
-    await data.deleteAllData();
-    await settings.updateSettings({ isFirstRunComplete: true, textScale });
-    await pin.createPin('2580');
-    await pin.unlockWithPin('2580');
-  });
+test('no helpers', async ({ app }) => {
+  await app.deleteAllData();
+  await app.createPin();
+  await app.unlockCaregiverMode();
   await app.openTab('Caregiver');
   await app.pressButton(/^Helpers/);
   await app.captureScreen('helpers-empty');

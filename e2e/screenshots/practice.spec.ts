@@ -1,5 +1,5 @@
 import { test } from '../fixtures';
-import { advancePracticeUntil, captureStep } from '../rideScreen';
+import { advancePracticeUntil, captureStep } from '../rideActions';
 
 test.beforeEach(async ({ app }) => {
   await app.loadSamples();
@@ -29,8 +29,8 @@ test('practice of a missed stop', async ({ app, page }) => {
   await captureStep(app, page, 'practice-stayHere');
 });
 
-test('practice of a trip that no longer matches the schedule', async ({ app, page }) => {
-  await page.evaluate(() => devControls.invalidateFirstTrip());
+test('practice of a trip that no longer matches the schedule', async ({ app }) => {
+  await app.invalidateFirstTrip();
   await app.expectText('Go back');
   await app.captureScreen('practice-unavailable');
 });

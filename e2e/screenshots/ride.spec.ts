@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { loadSampleSchedule } from '../../test/builders/loadSampleSchedule';
 import { buildTripDraft } from '../../test/builders/records';
 import { buildLeg } from '../../test/builders/rides';
-import { loadSampleSchedule } from '../../test/fakes/loadSampleSchedule';
 import { test } from '../fixtures';
-import { captureStep } from '../rideScreen';
+import { captureStep, expectInstruction } from '../rideActions';
 
 async function startRideOnRoute(page: Page, legOptions: Parameters<typeof buildLeg>[1]) {
   const draft = buildTripDraft(buildLeg(await loadSampleSchedule(), legOptions));
@@ -63,16 +63,40 @@ test('wait without a network', async ({ app, page }) => {
 });
 
 test('wait with an expired schedule', async ({ app, page }) => {
-  await page.evaluate(() => devControls.jumpClock('expired'));
+  await app.jumpClock('expired');
   await app.playRideUntil('waitForBus');
   await captureStep(app, page, 'ride-expired-schedule');
 });
 
 test('wait until tomorrow', async ({ app, page }) => {
-  await page.evaluate(() => devControls.jumpClock('sunday'));
+  await app.jumpClock('sunday');
   await startRideOnRoute(page, { routeId: '22' });
   await app.expectText(/^Tomorrow/);
   await captureStep(app, page, 'ride-long-wait');
+});
+
+test('wait after the last bus of the schedule', async ({ app, page }) => {
+  await app.fixClock('2099-12-31T20:00:00-08:00');
+  await startRideOnRoute(page, { routeId: '22' });
+  await app.expectText('No bus is coming');
+  await captureStep(app, page, 'ride-no-bus');
+});
+
+test('last bus home', async ({ app, page }) => {
+  await app.playRideUntil('offBus');
+  await page.getByText(/^The last bus home leaves at/).scrollIntoViewIfNeeded();
+  await captureStep(app, page, 'ride-last-bus-home');
+});
+
+test('no bus home left', async ({ app, page }) => {
+  await app.loadSamples(false);
+  await app.jumpToLastBus();
+  await app.pressButton('Go to Shopping');
+  await app.pressButton('Go anyway');
+  await expectInstruction(page, 'Go to stop');
+  await app.playRideUntil('offBus');
+  await page.getByText(/^There are no more buses home today/).scrollIntoViewIfNeeded();
+  await captureStep(app, page, 'ride-no-bus-home');
 });
 
 test('wait on a route with two branches', async ({ app, page }) => {

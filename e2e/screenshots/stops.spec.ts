@@ -24,14 +24,28 @@ for (const [name, switches, text] of [
   });
 }
 
-test('locating', async ({ app, page }) => {
-  await app.setSwitches({ position: 'noFix' });
-  await page.evaluate(() => {
-    devControls.container.services.locationSource.getCurrentFix = () => new Promise(() => {});
-  });
+test('locating', async ({ app }) => {
+  await app.stallCurrentFix();
   await app.openTab('Nearby Stops');
   await app.expectText('Looking for stops near you');
   await app.captureScreen('stops-locating');
+});
+
+test('drop-off-only stop', async ({ app, page }) => {
+  // Every stop of the sample town has a pickup, so the schedule's answers are replaced.
+  await page.evaluate(() => {
+    Object.assign(devControls.container.services.schedule, {
+      getPatternsAtStop: () => [],
+      getRoutesAtStop: () => [],
+      getDepartures: () => [],
+      getNextDepartures: () => [],
+    });
+  });
+  await app.openTab('Nearby Stops');
+  await app.expectText('You cannot get on a bus here');
+  await app.captureScreen('stops-drop-off-only');
+  await app.pressButton(STOP_HEADING);
+  await app.captureScreen('stops-detail-drop-off-only');
 });
 
 test('stop detail', async ({ app }) => {
@@ -41,8 +55,8 @@ test('stop detail', async ({ app }) => {
   await app.captureScreen('stops-detail');
 });
 
-test('expired schedule', async ({ app, page }) => {
-  await page.evaluate(() => devControls.jumpClock('expired'));
+test('expired schedule', async ({ app }) => {
+  await app.jumpClock('expired');
   await app.openTab('Nearby Stops');
   await app.expectText('Ask your helper to update NextBell');
   await app.captureScreen('stops-expired');

@@ -2,14 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { AppDriver } from '../AppDriver';
 import { test } from '../fixtures';
-import { chooseLeg } from '../flows/createTrip';
+import { chooseLeg } from '../tripEditorActions';
 
 const EDIT_BUTTON = /^Edit /;
-
-function scrollToText(page: Page, text: string) {
-  const element = page.getByText(text, { exact: true }).filter({ visible: true }).last();
-  return element.evaluate((node) => node.scrollIntoView({ block: 'start' }));
-}
 
 async function searchStops(app: AppDriver, page: Page, query: string) {
   await app.pressButton('Add trip');
@@ -35,10 +30,17 @@ test('boarding stop: nearby, and on the map', async ({ app, page }) => {
   await app.captureScreen('editor-stop-map');
 });
 
-test('boarding stop: without location or a map', async ({ app, page }) => {
+test('boarding stop: without location or a map', async ({ app }) => {
   await app.setSwitches({ locationPermission: 'blocked', map: 'unavailable' });
   await app.pressButton('Add trip');
   await app.captureScreen('editor-stop-no-location');
+});
+
+test('boarding stop: locating', async ({ app }) => {
+  await app.stallCurrentFix();
+  await app.pressButton('Add trip');
+  await app.expectText('Finding stops near you');
+  await app.captureScreen('editor-stop-locating');
 });
 
 test('boarding stop: search', async ({ app, page }) => {
@@ -81,28 +83,65 @@ test('new trip: missing name, review and the trip home', async ({ app, page }) =
   await app.captureScreen('editor-return-review');
 });
 
-test('details of a saved trip', async ({ app, page }) => {
+test('no direct bus back', async ({ app, page }) => {
+  await app.pressButton('Add trip');
+  // Route 7 is a one-way loop.
+  await chooseLeg(page, { stopQuery: '2157', routeNumber: '7', alightStopName: 'Foundry St at Oak Ave' });
+  await page.getByRole('textbox', { name: 'Trip name' }).fill('Chess club');
+  await app.pressButton('Next');
+  await app.pressButton('Save trip');
+  await app.expectText('No direct bus goes back');
+  await app.captureScreen('editor-return-no-bus');
+  await app.pressButton('Add the trip home');
+  await app.expectText('Choose the stops yourself.');
+  await app.captureScreen('editor-return-choose-stops');
+});
+
+test('failed save', async ({ app }) => {
+  await app.pressButton(EDIT_BUTTON);
+  await app.setSwitches({ storage: 'writeFailure' });
+  await app.pressButton('Save trip');
+  await app.expectText('That was not saved');
+  await app.captureScreen('editor-save-failed');
+});
+
+for (const [camera, text] of [
+  ['granted', 'Take photo'],
+  ['failing', 'The camera is not working'],
+  ['blocked', 'The camera is not allowed'],
+] as const) {
+  test(`camera: ${camera}`, async ({ app }) => {
+    await app.setSwitches({ camera });
+    await app.pressButton(EDIT_BUTTON);
+    await app.pressButton(/Name, photos and extras/);
+    await app.pressButton('Destination photo: camera');
+    await app.expectText(text);
+    await app.captureScreen(`camera-${camera}`);
+  });
+}
+
+test('details of a saved trip', async ({ app }) => {
   await app.pressButton(EDIT_BUTTON);
   await app.pressButton(/Name, photos and extras/);
   await app.captureScreen('editor-details');
-  await scrollToText(page, 'Things to bring');
+  await app.scrollToText('Things to bring');
   await app.captureScreen('editor-details-packing');
-  await scrollToText(page, 'After the bus');
+  await app.scrollToText('After the bus');
   await app.captureScreen('editor-details-arrival');
 });
 
-test('checkpoint list', async ({ app, page }) => {
+test('checkpoint list', async ({ app }) => {
   await app.pressButton(EDIT_BUTTON);
   await app.captureScreen('editor-review');
-  await scrollToText(page, 'Checkpoints');
+  await app.scrollToText('Checkpoints');
   await app.captureScreen('editor-checkpoints');
   await app.pressButton(/^Move down/);
-  await scrollToText(page, 'Sort by route');
+  await app.scrollToText('Sort by route');
   await app.captureScreen('editor-checkpoints-out-of-order');
 });
 
 test('repair of a trip', async ({ app, page }) => {
-  await page.evaluate(() => devControls.invalidateFirstTrip());
+  await app.invalidateFirstTrip();
   await openManageTrips(app);
   await app.captureScreen('manage-trips-flagged');
   await app.pressButton(/^Fix /);
@@ -112,17 +151,17 @@ test('repair of a trip', async ({ app, page }) => {
   await app.captureScreen('editor-stale-photo');
   await app.pressButton(/^No, remove it/);
   await app.pressButton('Next');
-  await scrollToText(page, 'A checkpoint is off the route');
+  await app.scrollToText('A checkpoint is off the route');
   await app.captureScreen('editor-checkpoints-off-route');
 });
 
-test('saved checkpoint', async ({ app, page }) => {
+test('saved checkpoint', async ({ app }) => {
   await app.pressButton(EDIT_BUTTON);
   await app.pressButton(/^Checkpoint 1/);
   await app.captureScreen('checkpoint-position');
-  await scrollToText(page, 'Alert distance');
+  await app.scrollToText('Alert distance');
   await app.captureScreen('checkpoint-description');
-  await scrollToText(page, 'Which side?');
+  await app.scrollToText('Which side?');
   await app.captureScreen('checkpoint-side');
 });
 
@@ -138,6 +177,15 @@ test('new checkpoint', async ({ app, page }) => {
   await app.captureScreen('checkpoint-after-bell');
 });
 
+test('checkpoint while locating', async ({ app, page }) => {
+  await app.stallCurrentFix();
+  await app.pressButton(EDIT_BUTTON);
+  await app.pressButton('Add checkpoint');
+  await app.pressButton('Use my position');
+  await page.getByRole('button', { name: 'Finding your position' }).waitFor();
+  await app.captureScreen('checkpoint-locating');
+});
+
 test('checkpoint without location or a map', async ({ app }) => {
   await app.setSwitches({ locationPermission: 'blocked', map: 'unavailable' });
   await app.pressButton(EDIT_BUTTON);
@@ -146,10 +194,10 @@ test('checkpoint without location or a map', async ({ app }) => {
   await app.captureScreen('checkpoint-location-denied');
 });
 
-test('managed trips', async ({ app, page }) => {
+test('managed trips', async ({ app }) => {
   await openManageTrips(app);
   await app.captureScreen('manage-trips');
-  await scrollToText(page, 'Add the trip home');
+  await app.scrollToText('Add the trip home');
   await app.captureScreen('manage-trips-without-return');
   await app.pressButton(/^Delete /);
   await app.captureScreen('manage-trips-delete');

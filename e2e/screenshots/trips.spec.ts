@@ -20,19 +20,14 @@ test('trip list in caregiver mode, without photos', async ({ app }) => {
   await app.captureScreen('trips-caregiver-mode');
 });
 
-test('no trips and no helper', async ({ app, page }) => {
-  await page.evaluate(async () => {
-    const { data, settings } = devControls.container;
-    const { textScale } = settings.store.getState();
-    await data.deleteAllData();
-    await settings.updateSettings({ isFirstRunComplete: true, textScale });
-  });
+test('no trips and no helper', async ({ app }) => {
+  await app.deleteAllData();
   await app.expectText('Ask your helper to add a trip');
   await app.captureScreen('trips-empty');
 });
 
-test('trip that no longer matches the schedule', async ({ app, page }) => {
-  await page.evaluate(() => devControls.invalidateFirstTrip());
+test('trip that no longer matches the schedule', async ({ app }) => {
+  await app.invalidateFirstTrip();
   await app.expectText('Ask your helper to check this trip');
   await app.captureScreen('trips-flagged');
 });
@@ -62,18 +57,18 @@ for (const [name, preset, title] of [
   ['long-wait', 'beforeDawn', 'Your bus is over an hour away'],
   ['no-more-buses', 'lateNight', 'No more buses today'],
 ] as const) {
-  test(`readiness problem: ${name}`, async ({ app, page }) => {
+  test(`readiness problem: ${name}`, async ({ app }) => {
     await app.loadSamples(false);
-    await page.evaluate((clockPreset) => devControls.jumpClock(clockPreset), preset);
+    await app.jumpClock(preset);
     await app.pressButton(DAYTIME_TRIP_BUTTON);
     await app.expectText(title);
     await app.captureScreen(`before-ride-${name}`);
   });
 }
 
-test('readiness problem: no bus home', async ({ app, page }) => {
+test('readiness problem: no bus home', async ({ app }) => {
   await app.loadSamples(false);
-  await page.evaluate(() => devControls.jumpToLastBus());
+  await app.jumpToLastBus();
   await app.pressButton(DAYTIME_TRIP_BUTTON);
   await app.expectText('There is no bus home today');
   await app.captureScreen('before-ride-no-bus-home');
@@ -83,8 +78,8 @@ for (const [preset, title] of [
   ['expiresSoon', 'Update NextBell soon'],
   ['expired', 'The bus times are out of date'],
 ] as const) {
-  test(`schedule ${preset}`, async ({ app, page }) => {
-    await page.evaluate((name) => devControls.jumpClock(name), preset);
+  test(`schedule ${preset}`, async ({ app }) => {
+    await app.jumpClock(preset);
     await app.unlockCaregiverMode();
     await app.expectText(title);
     await app.captureScreen(`trips-schedule-${preset}`);

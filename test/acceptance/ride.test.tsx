@@ -4,8 +4,10 @@ import { getNextLegDeparture } from '../../src/controllers/Transit/tripLegs';
 import { MINUTE_MS } from '../../src/utils/time';
 import { buildCheckpointDraft } from '../builders/records';
 import { buildLegPath } from '../builders/rides';
-import { advanceTime, createServices, getSampleSchedule } from './renderApp';
-import { buildSampleTrip, pressStepButton, queryInstruction, startRide } from './startRide';
+import { enableLiveFeed } from '../harness/enableLiveFeed';
+import { advanceTime } from '../harness/renderApp';
+import { pressStepButton, queryInstruction, startRide } from '../harness/rideActions';
+import { buildSampleTrip, createServices, getSampleSchedule } from '../harness/sampleTown';
 
 describe('acceptance 7: stop count and bell alert', () => {
   const startRideWithWarning = () => startRide({ settings: { warnStops: 2 } });
@@ -39,6 +41,37 @@ describe('acceptance 7: stop count and bell alert', () => {
     expect(ride.services.vibrator.alerts).toEqual(['step']);
   });
 
+  it('plays one sound for the warning', async () => {
+    const ride = await startRideWithWarning();
+    await ride.driveUntilStopsLeft(3);
+    ride.services.soundPlayer.sounds.length = 0;
+    await ride.driveUntilStopsLeft(2);
+    expect(ride.services.soundPlayer.sounds).toEqual(['step']);
+  });
+
+  it('tells the rider to stay on the bus during the warning', async () => {
+    const ride = await startRideWithWarning();
+    await ride.driveUntilStopsLeft(2);
+
+    expect(screen.getByText('Not yet. Stay on the bus.')).toBeOnTheScreen();
+  });
+
+  it('shows the count during the warning', async () => {
+    const ride = await startRideWithWarning();
+    await ride.driveUntilStopsLeft(2);
+
+    expect(screen.getByText('2 stops left')).toBeOnTheScreen();
+  });
+
+  it('sends the bell notification only after the stop before the last', async () => {
+    const ride = await startRideWithWarning();
+    await ride.driveUntilStopsLeft(2);
+    expect(countNotifications(ride.services, 'Ring the bell now')).toBe(0);
+
+    await ride.driveUntilStopsLeft(1);
+    expect(countNotifications(ride.services, 'Ring the bell now')).toBe(1);
+  });
+
   it('says to ring the bell when 1 stop is left', async () => {
     const ride = await startRideWithWarning();
     await ride.driveUntilStopsLeft(1);
@@ -46,11 +79,20 @@ describe('acceptance 7: stop count and bell alert', () => {
     expect(screen.getByText('1 stop left')).toBeOnTheScreen();
   });
 
-  it('raises the warning and the bell only once in a whole ride', async () => {
+  it.each(['Get ready to ring the bell', 'Ring the bell now'])(
+    'sends "%s" once in a whole ride',
+    async (title) => {
+      const { services, driveToArrival } = await startRideWithWarning();
+      await driveToArrival();
+
+      expect(countNotifications(services, title)).toBe(1);
+    },
+  );
+
+  it('vibrates for the bell once in a whole ride', async () => {
     const { services, driveToArrival } = await startRideWithWarning();
     await driveToArrival();
-    expect(countNotifications(services, 'Get ready to ring the bell')).toBe(1);
-    expect(countNotifications(services, 'Ring the bell now')).toBe(1);
+
     expect(services.vibrator.alerts.filter((signal) => signal === 'bell')).toHaveLength(1);
   });
 });
@@ -64,13 +106,19 @@ describe('acceptance 8: checkpoint alert', () => {
     const position = buildLegPath(getSampleSchedule(), buildSampleTrip()).getPosition(CHECKPOINT_M);
     const checkpoints = [buildCheckpointDraft({ ...position, photoFile })];
     const ride = await startRide({ services, trips: [buildSampleTrip({ checkpoints })] });
-    await ride.driveTo(CHECKPOINT_M);
+    await ride.driveToDistance(CHECKPOINT_M);
     return { ...ride, photoUri: services.photoStore.getPhotoUri(photoFile) };
   }
 
-  it('shows the side and the description', async () => {
+  it('says which side to look', async () => {
     await driveToCheckpoint();
+
     expect(queryInstruction('Look LEFT')).toBeOnTheScreen();
+  });
+
+  it('shows the description', async () => {
+    await driveToCheckpoint();
+
     expect(screen.getByText('The red water tower')).toBeOnTheScreen();
   });
 
@@ -92,13 +140,26 @@ describe('acceptance 8: checkpoint alert', () => {
 describe('acceptance 9: missed stop', () => {
   async function drivePastStop() {
     const ride = await startRide();
-    await ride.driveTo(ride.path.lengthM + 160);
+    await ride.driveToDistance(ride.path.lengthM + 160);
     return ride;
   }
 
   it('says to get off at the next stop', async () => {
     await drivePastStop();
     expect(queryInstruction('Get off at the next stop')).toBeOnTheScreen();
+  });
+
+  it('says to ring the bell', async () => {
+    await drivePastStop();
+
+    expect(screen.getByText(/^Ring the bell\./)).toBeOnTheScreen();
+  });
+
+  it('names the next stop', async () => {
+    await drivePastStop();
+    const nextStop = buildSampleTrip({}, { alightIndex: 7 }).alightStop;
+
+    expect(screen.getByText(`Next stop: ${nextStop.name}`, { exact: false })).toBeOnTheScreen();
   });
 
   it('opens a text to the primary helper', async () => {
@@ -108,6 +169,13 @@ describe('acceptance 9: missed stop', () => {
       { phone: '+13605550142', body: expect.stringContaining('I missed my stop') },
     ]);
   });
+
+  it('says "Stay here" once the rider is off the bus', async () => {
+    await drivePastStop();
+    await pressStepButton('I am off the bus');
+
+    expect(queryInstruction('Stay here')).toBeOnTheScreen();
+  });
 });
 
 describe('acceptance 11: offline countdown', () => {
@@ -116,17 +184,11 @@ describe('acceptance 11: offline countdown', () => {
   /** The feed predicts a delay, so that a live countdown would differ from the scheduled one. */
   async function waitAtStop({ isOnline }: { isOnline: boolean }) {
     const services = createServices();
-    const { getDepartures } = services.transitFeed;
-    services.transitFeed.getDepartures = async (stopId, minutes) =>
-      (await getDepartures(stopId, minutes)).map((departure) => ({
-        ...departure,
-        isLive: true,
-        predictedAt: new Date(Date.parse(departure.scheduledAt) + LIVE_DELAY_MS).toISOString(),
-      }));
+    enableLiveFeed(services, LIVE_DELAY_MS);
     services.network.setOnline(isOnline);
     await advanceTime(6 * MINUTE_MS);
     const ride = await startRide({ services });
-    await ride.standStill();
+    await ride.playStationaryFixes();
     return ride;
   }
 
@@ -143,9 +205,15 @@ describe('acceptance 11: offline countdown', () => {
     expect(screen.getByText('No live data')).toBeOnTheScreen();
   });
 
-  it('shows a live time and no banner when online', async () => {
+  it('shows a live time when online', async () => {
     await waitAtStop({ isOnline: true });
+
     expect(screen.getByText('live')).toBeOnTheScreen();
+  });
+
+  it('shows no banner when online', async () => {
+    await waitAtStop({ isOnline: true });
+
     expect(screen.queryByText('No live data')).toBeNull();
   });
 });

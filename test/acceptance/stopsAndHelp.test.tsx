@@ -1,15 +1,11 @@
 import { act, screen, within } from '@testing-library/react-native';
 
 import { buildHelperDraft } from '../builders/records';
-import {
-  createServicesAt,
-  enableLiveFeed,
-  findStop,
-  openNearbyStops,
-  queryStopCards,
-} from './openNearbyStops';
-import { getSampleSchedule, pressControl, setAppState } from './renderApp';
-import { queryInstruction, startRide } from './startRide';
+import { enableLiveFeed } from '../harness/enableLiveFeed';
+import { createServicesAt, findStop, openNearbyStops, queryStopCards } from '../harness/nearbyStopsActions';
+import { pressControl, setAppState } from '../harness/renderApp';
+import { queryInstruction, startRide } from '../harness/rideActions';
+import { getSampleSchedule } from '../harness/sampleTown';
 
 describe('acceptance 5: nearby stops', () => {
   const countTags = (tag: string) => queryStopCards().map((card) => within(card).queryAllByText(tag).length);
@@ -37,35 +33,37 @@ describe('acceptance 5: nearby stops', () => {
   });
 });
 
-describe.each(['denied', 'blocked'] as const)('acceptance 6: location %s', (permission) => {
-  function openWithoutPermission() {
-    const services = createServicesAt();
-    services.locationSource.access.foreground = permission;
-    return openNearbyStops(services);
-  }
+describe('acceptance 6: location denied', () => {
+  describe.each(['denied', 'blocked'] as const)('with the permission %s', (permission) => {
+    function openStopsWithoutPermission() {
+      const services = createServicesAt();
+      services.locationSource.access.foreground = permission;
+      return openNearbyStops(services);
+    }
 
-  it('shows the permission message', async () => {
-    await openWithoutPermission();
-    expect(screen.getByText('Turn on location to see stops near you')).toBeOnTheScreen();
-  });
+    it('shows the permission message', async () => {
+      await openStopsWithoutPermission();
+      expect(screen.getByText('Turn on location to see stops near you')).toBeOnTheScreen();
+    });
 
-  it('opens the settings from its button', async () => {
-    const { services } = await openWithoutPermission();
-    await pressControl('Open Settings');
-    expect(services.appLauncher.openedSettings).toEqual(['app']);
-  });
+    it('opens the settings from its button', async () => {
+      const { services } = await openStopsWithoutPermission();
+      await pressControl('Open Settings');
+      expect(services.appLauncher.openedSettings).toEqual(['app']);
+    });
 
-  it('lists stops on return from the settings', async () => {
-    const { services } = await openWithoutPermission();
-    await setAppState('background');
-    services.locationSource.access.foreground = 'granted';
-    await setAppState('active');
-    expect(queryStopCards()).not.toEqual([]);
+    it('lists stops on return from the settings', async () => {
+      const { services } = await openStopsWithoutPermission();
+      await setAppState('background');
+      services.locationSource.access.foreground = 'granted';
+      await setAppState('active');
+      expect(queryStopCards()).not.toEqual([]);
+    });
   });
 });
 
 describe('acceptance 10: help message', () => {
-  async function textDuringRide() {
+  async function sendHelpTextDuringRide() {
     const sam = buildHelperDraft({ name: 'Sam', phone: '+13605550199', isPrimary: true });
     const ride = await startRide({ helpers: [buildHelperDraft(), sam] });
     await ride.driveUntilStopsLeft(4);
@@ -75,7 +73,7 @@ describe('acceptance 10: help message', () => {
   }
 
   it('opens the composer for the primary helper, with the message and the location', async () => {
-    const { services } = await textDuringRide();
+    const { services } = await sendHelpTextDuringRide();
     expect(services.appLauncher.composedTexts).toEqual([
       {
         phone: '+13605550199',
@@ -85,12 +83,12 @@ describe('acceptance 10: help message', () => {
   });
 
   it('returns to the Ride screen', async () => {
-    await textDuringRide();
+    await sendHelpTextDuringRide();
     expect(queryInstruction('Stay on the bus')).toBeOnTheScreen();
   });
 
   it('continues the ride while the composer is open', async () => {
-    const ride = await textDuringRide();
+    const ride = await sendHelpTextDuringRide();
     await setAppState('background');
     await ride.driveUntilStopsLeft(1);
     await setAppState('active');
@@ -98,7 +96,7 @@ describe('acceptance 10: help message', () => {
   });
 
   it('logs the kind of message', async () => {
-    const { container } = await textDuringRide();
+    const { container } = await sendHelpTextDuringRide();
     await act(() => container.ride.closeRide());
     const [rideLog] = await container.rideLogs.loadRideLogs();
     expect(rideLog?.events).toContainEqual(expect.objectContaining({ type: 'helpText', detail: 'lost' }));

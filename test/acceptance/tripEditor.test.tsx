@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl, restartApp } from '../harness/renderApp';
 import {
   buildCheckpointAt,
   chooseBoardStop,
@@ -11,8 +12,7 @@ import {
   openNewTrip,
   openSavedTrip,
   pressMap,
-} from '../screens/tripEditorActions';
-import { pressControl, restartApp } from './renderApp';
+} from '../harness/tripEditorActions';
 
 describe('acceptance 2: create a trip', () => {
   async function createChessClubTrip() {

@@ -6,9 +6,6 @@ import { findLegPatterns } from '../../src/controllers/Transit/tripLegs';
 import type { Coordinate, Fix } from '../../src/types/geo';
 import type { Schedule, TripLeg } from '../../src/types/transit';
 
-/** A Monday at 10:00 in the sample town. */
-export const MONDAY_MORNING_MS = Date.parse('2026-10-05T10:00:00-07:00');
-
 const BUS_SPEED_MPS = 8;
 
 /** A leg from Downtown Station's outbound pattern of a sample route. `headsign` chooses a branch. */
@@ -62,8 +59,8 @@ export function buildLegPath(schedule: Schedule, leg: TripLeg) {
       );
     },
 
-    /** A rider or bus that stands at `distanceM`. The first fix is one interval from now. */
-    buildStandingFixes(distanceM: number, durationS: number, intervalS = 5): Fix[] {
+    /** A stationary rider or bus at `distanceM`. The first fix is one interval from now. */
+    buildStationaryFixes(distanceM: number, durationS: number, intervalS = 5): Fix[] {
       return Array.from({ length: Math.ceil(durationS / intervalS) }, (_, index) =>
         buildFix(getPosition(distanceM), { timeMs: Date.now() + (index + 1) * intervalS * 1000 }),
       );

@@ -116,13 +116,24 @@ describe('Android', () => {
     expect(application.activity[0].$[attributeName]).toBe(expected);
   });
 
-  it('tells the app when there is no Maps key', () => {
-    expect([findMapsKey(nativeConfig), config.extra.hasGoogleMapsKey]).toEqual([undefined, false]);
+  it('puts no Maps key in the manifest by default', () => {
+    expect(findMapsKey(nativeConfig)).toBeUndefined();
   });
 
-  it('takes the Maps key from the environment', () => {
+  it('tells the app when there is no Maps key', () => {
+    expect(config.extra.hasGoogleMapsKey).toBe(false);
+  });
+
+  describe('with GOOGLE_MAPS_API_KEY set', () => {
     const keyedConfig = introspectConfig('test-key');
-    expect([findMapsKey(keyedConfig), keyedConfig.config.extra.hasGoogleMapsKey]).toEqual(['test-key', true]);
+
+    it('puts the key in the manifest', () => {
+      expect(findMapsKey(keyedConfig)).toBe('test-key');
+    });
+
+    it('tells the app that there is a key', () => {
+      expect(keyedConfig.config.extra.hasGoogleMapsKey).toBe(true);
+    });
   });
 });
 

@@ -1,37 +1,31 @@
 import { TEST_PIN } from '../../dev/samples/testPin';
 import { TRIP_NAME_MAX_LENGTH } from '../../src/constants/limits';
-import { loadSampleSchedule } from '../fakes/loadSampleSchedule';
-import { createTestEnvironment, loadSampleEnvironment, TUESDAY_MORNING } from './createTestEnvironment';
+import { createTestEnvironment, DEV_START_TIME, loadSampleEnvironment } from '../harness/devEnvironment';
+import { getSampleSchedule, setUpSampleTown } from '../harness/sampleTown';
 
-let schedule;
-
-beforeAll(async () => {
-  schedule = await loadSampleSchedule();
-});
-beforeEach(() => jest.useFakeTimers({ now: Date.parse(TUESDAY_MORNING) }));
-afterEach(() => jest.useRealTimers());
+setUpSampleTown(Date.parse(DEV_START_TIME));
 
 async function reloadApp({ baseServices }) {
-  const environment = await createTestEnvironment(schedule, baseServices);
+  const environment = await createTestEnvironment(baseServices);
   await environment.data.loadData();
   return environment;
 }
 
 describe('samples', () => {
   it('replaces earlier samples', async () => {
-    const { controls, trips } = await loadSampleEnvironment(schedule);
+    const { controls, trips } = await loadSampleEnvironment();
     await controls.loadSamples();
     const names = trips.store.getState().trips.map(({ name }) => name);
     expect(names).toEqual(['Library', 'Home', 'Swimming', 'Shopping']);
   });
 
   it('accepts the test PIN after a reload', async () => {
-    const { pin } = await reloadApp(await loadSampleEnvironment(schedule));
+    const { pin } = await reloadApp(await loadSampleEnvironment());
     expect(await pin.unlockWithPin(TEST_PIN)).toEqual({ result: 'accepted' });
   });
 
   it('fills trip names to their limit with useLongestNames', async () => {
-    const { controls, trips } = await createTestEnvironment(schedule);
+    const { controls, trips } = await createTestEnvironment();
     await controls.loadSamples({ useLongestNames: true });
     const lengths = trips.store.getState().trips.map(({ name }) => name.length);
     expect(new Set(lengths)).toEqual(new Set([TRIP_NAME_MAX_LENGTH]));
@@ -50,14 +44,14 @@ describe('readiness problems', () => {
     ['longWait', (controls) => controls.jumpClock('beforeDawn')],
     ['noBusHome', (controls) => controls.jumpToLastBus()],
   ])('reaches %s on the Shopping trip (case %#)', async (kind, applyControl) => {
-    const { controls, readiness, trips } = await loadSampleEnvironment(schedule);
+    const { controls, readiness, trips } = await loadSampleEnvironment();
     await applyControl(controls);
     const trip = trips.store.getState().trips.find(({ name }) => name === 'Shopping');
     expect(await readiness.findProblem(trip, [])).toMatchObject({ kind });
   });
 
   it('reaches tripChanged on the first trip', async () => {
-    const { controls, readiness, trips } = await loadSampleEnvironment(schedule);
+    const { controls, readiness, trips } = await loadSampleEnvironment();
     await controls.invalidateFirstTrip();
     expect(await readiness.findProblem(trips.store.getState().trips[0], [])).toEqual({ kind: 'tripChanged' });
   });
@@ -69,14 +63,14 @@ describe('storage faults', () => {
     [{ status: 'newerVersion' }, (controls) => controls.writeNewerVersionRecord()],
     [{ status: 'failed' }, (controls) => controls.setSwitches({ storage: 'readFailure' })],
   ])('reaches %j after a reload', async (expectedState, applyControl) => {
-    const environment = await loadSampleEnvironment(schedule);
+    const environment = await loadSampleEnvironment();
     await applyControl(environment.controls);
     const { data } = await reloadApp(environment);
     expect(data.store.getState()).toMatchObject(expectedState);
   });
 
   it('resets to a fresh install from data of a newer version', async () => {
-    const environment = await loadSampleEnvironment(schedule);
+    const environment = await loadSampleEnvironment();
     await environment.controls.writeNewerVersionRecord();
     const { controls, settings } = await reloadApp(environment);
     await controls.resetToFreshInstall();
@@ -86,7 +80,7 @@ describe('storage faults', () => {
 
 describe('clock', () => {
   it('keeps running across a reload', async () => {
-    const environment = await createTestEnvironment(schedule);
+    const environment = await createTestEnvironment();
     await environment.controls.jumpClock('sunday');
     jest.advanceTimersByTime(60_000);
     const { services } = await reloadApp(environment);
@@ -94,22 +88,22 @@ describe('clock', () => {
   });
 
   it('stays at a fixed instant', async () => {
-    const { services } = await loadSampleEnvironment(schedule);
+    const { services } = await loadSampleEnvironment();
     jest.advanceTimersByTime(60_000);
-    expect(services.clock.getNowMs()).toBe(Date.parse(TUESDAY_MORNING));
+    expect(services.clock.getNowMs()).toBe(Date.parse(DEV_START_TIME));
   });
 });
 
 describe('positions', () => {
-  it('noStopNearby is inside the service area', async () => {
-    const { controls, services } = await loadSampleEnvironment(schedule);
+  it('puts noStopNearby inside the service area', async () => {
+    const { controls, services } = await loadSampleEnvironment();
     await controls.setSwitches({ position: 'noStopNearby' });
-    expect(schedule.isInServiceArea(await services.locationSource.getCurrentFix())).toBe(true);
+    expect(getSampleSchedule().isInServiceArea(await services.locationSource.getCurrentFix())).toBe(true);
   });
 
-  it('downtown has several stops within 500 m', async () => {
-    const { services } = await loadSampleEnvironment(schedule);
+  it('puts downtown within 500 m of several stops', async () => {
+    const { services } = await loadSampleEnvironment();
     const fix = await services.locationSource.getCurrentFix();
-    expect(schedule.getNearbyStops(fix, 500).length).toBeGreaterThan(3);
+    expect(getSampleSchedule().getNearbyStops(fix, 500).length).toBeGreaterThan(3);
   });
 });

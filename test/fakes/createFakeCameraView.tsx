@@ -3,19 +3,19 @@ import { View } from 'react-native';
 
 import type { CameraProps } from '../../src/types/services';
 
-/** The component reports ready on mount. Its switches are properties: `CameraView.failCapture = true`. */
+/** The component reports ready on mount. Its switches are properties: `CameraView.shouldFailCapture = true`. */
 export function createFakeCameraView() {
-  const switches = { photoUri: 'file:///cache/camera.jpg', failStart: false, failCapture: false };
+  const switches = { photoUri: 'file:///cache/camera.jpg', shouldFailStart: false, shouldFailCapture: false };
 
   async function takePhoto(): Promise<string> {
-    if (camera.failCapture) throw new Error('takePhoto failed because failCapture is true.');
+    if (camera.shouldFailCapture) throw new Error('takePhoto failed because shouldFailCapture is true.');
     return camera.photoUri;
   }
 
   function FakeCameraView({ ref, onReady, onError }: CameraProps) {
     useImperativeHandle(ref, () => ({ takePhoto }));
     useEffect(() => {
-      if (camera.failStart) onError();
+      if (camera.shouldFailStart) onError();
       else onReady();
     }, [onReady, onError]);
     return <View testID="camera" />;

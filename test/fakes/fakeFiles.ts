@@ -30,7 +30,7 @@ export function createFakePhotoStore() {
 
 export function createFakePhotoPicker() {
   const photoPicker = {
-    /** Null simulates a cancelled picker. */
+    /** Null simulates a canceled picker. */
     libraryUri: 'file:///cache/library.jpg' as string | null,
     cameraPermission: 'granted' as PermissionStatus,
     shouldFail: false,

@@ -2,32 +2,30 @@
 export function createFakeStorage(initialItems: Record<string, string> = {}) {
   const storage = {
     items: new Map(Object.entries(initialItems)),
-    /** The keys of each `getItems`, `setItems` and `removeItems` call. */
+    /** The keys of each `getItems` and `setItems` call. */
     reads: [] as string[][],
     writes: [] as string[][],
-    removals: [] as string[][],
-    failReads: false,
-    failWrites: false,
-    failRemovals: false,
+    shouldFailReads: false,
+    shouldFailWrites: false,
+    shouldFailRemovals: false,
 
     async getAllKeys() {
-      if (storage.failReads) throw new Error('Storage read failed.');
+      if (storage.shouldFailReads) throw new Error('Storage read failed.');
       // Sorted, because AsyncStorage does not keep insertion order.
       return [...storage.items.keys()].sort();
     },
     async getItems(keys: readonly string[]) {
-      if (storage.failReads) throw new Error('Storage read failed.');
+      if (storage.shouldFailReads) throw new Error('Storage read failed.');
       storage.reads.push([...keys]);
       return keys.map((key): [string, string | null] => [key, storage.items.get(key) ?? null]);
     },
     async setItems(entries: [string, string][]) {
-      if (storage.failWrites) throw new Error('Storage write failed.');
+      if (storage.shouldFailWrites) throw new Error('Storage write failed.');
       storage.writes.push(entries.map(([key]) => key));
       for (const [key, value] of entries) storage.items.set(key, value);
     },
     async removeItems(keys: readonly string[]) {
-      if (storage.failRemovals) throw new Error('Storage removal failed.');
-      storage.removals.push([...keys]);
+      if (storage.shouldFailRemovals) throw new Error('Storage removal failed.');
       for (const key of keys) storage.items.delete(key);
     },
   };
@@ -38,21 +36,21 @@ export function createFakeSecureStorage() {
   const secureStorage = {
     items: new Map<string, string>(),
     reads: [] as string[],
-    failReads: false,
+    shouldFailReads: false,
     /** Fails removals too. */
-    failWrites: false,
+    shouldFailWrites: false,
 
     async getItem(key: string) {
       secureStorage.reads.push(key);
-      if (secureStorage.failReads) throw new Error('SecureStore read failed.');
+      if (secureStorage.shouldFailReads) throw new Error('SecureStore read failed.');
       return secureStorage.items.get(key) ?? null;
     },
     async setItem(key: string, value: string) {
-      if (secureStorage.failWrites) throw new Error('SecureStore write failed.');
+      if (secureStorage.shouldFailWrites) throw new Error('SecureStore write failed.');
       secureStorage.items.set(key, value);
     },
     async removeItem(key: string) {
-      if (secureStorage.failWrites) throw new Error('SecureStore removal failed.');
+      if (secureStorage.shouldFailWrites) throw new Error('SecureStore removal failed.');
       secureStorage.items.delete(key);
     },
   };

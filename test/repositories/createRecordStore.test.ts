@@ -31,7 +31,7 @@ it('reads a removed record as null', async () => {
 
 it('rejects when the read fails', async () => {
   const { storage, notes } = createNoteStore();
-  storage.failReads = true;
+  storage.shouldFailReads = true;
   await expect(notes.readRecord('a')).rejects.toThrow('read failed');
 });
 
@@ -64,7 +64,7 @@ describe('a corrupt record', () => {
 
   it('stays at its key when the disk is full', async () => {
     const { storage, notes } = createNoteStore({ 'note:a': 'corrupt' });
-    storage.failWrites = true;
+    storage.shouldFailWrites = true;
     await notes.readRecord('a');
     expect(storage.items.get('note:a')).toBe('corrupt');
   });

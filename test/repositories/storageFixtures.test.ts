@@ -1,8 +1,8 @@
-import { startDataControllers } from '../controllers/Data/startDataControllers';
 import { createFakeStorage } from '../fakes/fakeStorage';
 import secureFixture from '../fixtures/secureStorageV1.json';
 import fixture from '../fixtures/storageV1.json';
 import minimalFixture from '../fixtures/storageV1Minimal.json';
+import { startDataControllers } from '../harness/dataControllers';
 
 // The fixtures are what installed phones hold. If a test here fails, add a migration and leave them unchanged.
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { PRESS_GUARD_MS } from '../../src/hooks/useIsPressGuarded';
-import { advanceTime, pressControl, renderApp } from '../acceptance/renderApp';
-import { buildSampleTrip, pressStepButton, queryInstruction } from '../acceptance/startRide';
+import { advanceTime, pressControl, renderApp } from '../harness/renderApp';
+import { pressStepButton, queryInstruction } from '../harness/rideActions';
+import { buildSampleTrip } from '../harness/sampleTown';
 
 const ADVANCE_LABEL = /^(Next|Done|I am (at the stop|on the bus|off the bus))$/;
 
@@ -12,7 +13,7 @@ async function startPractice() {
   return app;
 }
 
-async function advanceUntil(title: string) {
+async function advanceToInstruction(title: string) {
   while (!queryInstruction(title)) await pressStepButton(ADVANCE_LABEL);
 }
 
@@ -26,14 +27,14 @@ it('is marked as practice on every step', async () => {
 
 it('goes back a step', async () => {
   await startPractice();
-  await advanceUntil('Wait for bus 14');
+  await advanceToInstruction('Wait for bus 14');
   await pressControl('Back');
   expect(queryInstruction('Go to stop')).toBeOnTheScreen();
 });
 
 it('advances one step on a double tap', async () => {
   await startPractice();
-  await advanceUntil('Ring the bell now');
+  await advanceToInstruction('Ring the bell now');
   await pressStepButton('Next');
   await pressControl('Next');
   expect(queryInstruction('Get off now')).toBeOnTheScreen();
@@ -41,7 +42,7 @@ it('advances one step on a double tap', async () => {
 
 it('rehearses a missed stop without texting anyone', async () => {
   const { services } = await startPractice();
-  await advanceUntil('Get off now');
+  await advanceToInstruction('Get off now');
   await pressStepButton('Practice missing the stop');
   await pressStepButton('Text Maria');
   expect(screen.getByText('This is only practice')).toBeOnTheScreen();
@@ -50,14 +51,14 @@ it('rehearses a missed stop without texting anyone', async () => {
 
 it('starts again from the end', async () => {
   await startPractice();
-  await advanceUntil('Good job!');
+  await advanceToInstruction('Good job!');
   await pressStepButton('Practice again');
   expect(queryInstruction('Go to stop')).toBeOnTheScreen();
 });
 
 it('closes the practice on leaving, so that real calls work again', async () => {
   const { container } = await startPractice();
-  await advanceUntil('Good job!');
+  await advanceToInstruction('Good job!');
   await pressStepButton('Done');
   await advanceTime(PRESS_GUARD_MS);
   expect(container.practice.store.getState().practice).toBeNull();

@@ -6,9 +6,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as appTextModule from '../../src/components/Common/AppText';
 import { PRESS_GUARD_MS } from '../../src/hooks/useIsPressGuarded';
 import { MINUTE_MS } from '../../src/utils/time';
-import { advanceTime, createServices, pressControl } from '../acceptance/renderApp';
-import { buildSampleTrip, pressStepButton, queryInstruction, startRide } from '../acceptance/startRide';
 import { buildFix } from '../builders/rides';
+import { advanceTime, pressControl } from '../harness/renderApp';
+import { pressStepButton, queryInstruction, startRide } from '../harness/rideActions';
+import { buildSampleTrip, createServices } from '../harness/sampleTown';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -55,10 +56,18 @@ describe('every step', () => {
 });
 
 describe('End trip', () => {
-  it('explains the long press after a tap, and keeps the ride', async () => {
+  async function tapEndTrip() {
     await startRide();
     await pressControl(/^End trip/);
+  }
+
+  it('explains the long press after a tap', async () => {
+    await tapEndTrip();
     expect(screen.getByText('Hold down')).toBeOnTheScreen();
+  });
+
+  it('keeps the ride after a tap', async () => {
+    await tapEndTrip();
     expect(queryInstruction('Go to stop')).toBeOnTheScreen();
   });
 
@@ -98,22 +107,22 @@ describe('boarding', () => {
   });
 
   it('offers Help once a late bus is skipped', async () => {
-    const { standStill } = await startRide();
-    await standStill(24 * 60);
+    const { playStationaryFixes } = await startRide();
+    await playStationaryFixes(24 * 60);
     expect(screen.getByRole('button', { name: 'Get help' })).toBeOnTheScreen();
   });
 
   it('warns of the branch that does not reach the stop', async () => {
     const trip = buildSampleTrip({}, { routeId: '3', headsign: 'Airport', alightIndex: 6 });
-    const { standStill } = await startRide({ trips: [trip] });
-    await standStill();
+    const { playStationaryFixes } = await startRide({ trips: [trip] });
+    await playStationaryFixes();
     expect(screen.getByText(/^Do not get on 3 Valley Hospital/)).toBeOnTheScreen();
   });
 
   it('gives the day and time for a long wait', async () => {
     jest.setSystemTime(Date.parse('2026-10-04T10:00:00-07:00'));
-    const { standStill } = await startRide({ trips: [buildSampleTrip({}, { routeId: '22' })] });
-    await standStill();
+    const { playStationaryFixes } = await startRide({ trips: [buildSampleTrip({}, { routeId: '22' })] });
+    await playStationaryFixes();
     expect(screen.getByText(/^Tomorrow 7:13 AM$/)).toBeOnTheScreen();
   });
 });
@@ -169,7 +178,7 @@ describe('arrival', () => {
 describe('after a missed stop', () => {
   async function leaveBusLate(options = {}) {
     const ride = await startRide(options);
-    await ride.driveTo(ride.path.lengthM + 160);
+    await ride.driveToDistance(ride.path.lengthM + 160);
     await pressStepButton('I am off the bus');
     return ride;
   }

@@ -2,11 +2,11 @@ import Constants from 'expo-constants';
 
 import { createDeviceServices } from '../../src/services/createDeviceServices';
 import { DeviceMapView } from '../../src/services/DeviceMapView';
-import { setPlatform } from './setPlatform';
+import { setPlatform } from '../harness/setPlatform';
 
 jest.mock('expo-constants', () => ({ expoConfig: null }));
 jest.mock('expo-audio', () => ({}));
-jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('../fakes/fakeFileSystem'));
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('react-native-maps', () => ({}));

@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 
 import { createDeviceAppLauncher } from '../../src/services/deviceAppLauncher';
-import { setPlatform } from './setPlatform';
+import { setPlatform } from '../harness/setPlatform';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn(), sendIntent: jest.fn() }));
 

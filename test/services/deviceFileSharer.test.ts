@@ -1,9 +1,9 @@
 import { shareAsync } from 'expo-sharing';
 
 import { createDeviceFileSharer } from '../../src/services/deviceFileSharer';
-import { contentsByUri, resetFileSystem } from './fakeFileSystem';
+import { contentsByUri, resetFileSystem } from '../fakes/fakeFileSystem';
 
-jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('../fakes/fakeFileSystem'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const sharer = createDeviceFileSharer();

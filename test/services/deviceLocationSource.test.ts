@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
 import { createDeviceLocationSource } from '../../src/services/deviceLocationSource';
-import { setPlatform } from './setPlatform';
+import { setPlatform } from '../harness/setPlatform';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({

@@ -1,10 +1,9 @@
 import { existsSync } from 'node:fs';
-
 import * as Notifications from 'expo-notifications';
 
 import { VIBRATION_PATTERNS_MS } from '../../src/constants/alertSignals';
 import { createDeviceNotifier } from '../../src/services/deviceNotifier';
-import { setPlatform } from './setPlatform';
+import { setPlatform } from '../harness/setPlatform';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
@@ -76,7 +75,10 @@ describe('alerts', () => {
   });
 
   it('replaces the previous alert', async () => {
-    expect((await sendRequest('getOff')).identifier).toBe((await sendRequest('bell')).identifier);
+    const { identifier } = await sendRequest('bell');
+
+    expect(identifier).toEqual(expect.any(String));
+    expect((await sendRequest('getOff')).identifier).toBe(identifier);
   });
 
   it('creates no channel on iOS', async () => {
@@ -91,20 +93,23 @@ describe('progress', () => {
     expect(await readChannel('progress')).toMatchObject({ sound: null, enableVibrate: false });
   });
 
-  it('is silent and does not light the screen', async () => {
+  it('is silent and does not wake the screen', async () => {
     expect((await sendRequest('progress')).content).toMatchObject({
       sound: false,
       interruptionLevel: 'passive',
     });
   });
 
-  it('replaces itself, but neither an alert nor the scheduled notification', async () => {
-    const requests = [
-      await sendRequest('progress'),
-      await sendRequest('progress'),
-      await sendRequest('bell'),
-      await scheduleRequest(),
-    ];
+  it('replaces itself', async () => {
+    const { identifier } = await sendRequest('progress');
+
+    expect(identifier).toEqual(expect.any(String));
+    expect((await sendRequest('progress')).identifier).toBe(identifier);
+  });
+
+  it('has an identifier distinct from those of an alert and the scheduled notification', async () => {
+    const requests = [await sendRequest('progress'), await sendRequest('bell'), await scheduleRequest()];
+
     expect(new Set(requests.map((request) => request.identifier)).size).toBe(3);
   });
 });
@@ -170,7 +175,7 @@ it('cancels both pending and delivered notifications', async () => {
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
-it('does not let a cancellation overtake an earlier send', async () => {
+it('runs a cancellation after an earlier send', async () => {
   await Promise.all([
     notifier.scheduleNotification('warning', 'Title', 'Body', 90),
     notifier.cancelAllNotifications(),

@@ -1,9 +1,9 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { createDevicePhotoStore } from '../../src/services/devicePhotoStore';
-import { contentsByUri, resetFileSystem } from './fakeFileSystem';
+import { contentsByUri, resetFileSystem } from '../fakes/fakeFileSystem';
 
-jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('../fakes/fakeFileSystem'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },

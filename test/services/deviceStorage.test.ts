@@ -33,7 +33,7 @@ it('removes only the given keys', async () => {
 it.each([
   ['setItems', 'multiSet'],
   ['removeItems', 'multiRemove'],
-])('%s keeps an empty batch from %s', async (methodName, nativeMethodName) => {
+])('%s does not pass an empty batch to %s', async (methodName, nativeMethodName) => {
   await storage[methodName]([]);
   expect(AsyncStorage[nativeMethodName]).not.toHaveBeenCalled();
 });

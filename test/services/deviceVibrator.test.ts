@@ -3,7 +3,7 @@ import { Vibration } from 'react-native';
 
 import { VIBRATION_PATTERNS_MS } from '../../src/constants/alertSignals';
 import { createDeviceVibrator } from '../../src/services/deviceVibrator';
-import { setPlatform } from './setPlatform';
+import { setPlatform } from '../harness/setPlatform';
 
 jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),

@@ -3,7 +3,8 @@ import {
   getLocationProblem,
   resolveLocationProblem,
 } from '../../../src/controllers/Location/locationAccess';
-import { buildFix, MONDAY_MORNING_MS } from '../../builders/rides';
+import { buildFix } from '../../builders/rides';
+import { START_MS } from '../../builders/startTime';
 import { createFakeAppLauncher, createFakeClock } from '../../fakes/fakeDevice';
 import { createFakeLocationSource } from '../../fakes/fakeLocationSource';
 
@@ -15,7 +16,7 @@ function createServices(access = {}) {
   return { locationSource, appLauncher: createFakeAppLauncher(), clock: createFakeClock() };
 }
 
-beforeEach(() => jest.useFakeTimers({ now: MONDAY_MORNING_MS }));
+beforeEach(() => jest.useFakeTimers({ now: START_MS }));
 afterEach(() => jest.useRealTimers());
 
 describe('getLocationProblem', () => {
@@ -29,19 +30,23 @@ describe('getLocationProblem', () => {
   });
 });
 
-describe('resolveLocationProblem', () => {
-  it.each([
-    [{}, []],
-    [{ areServicesEnabled: false }, ['location']],
-    [{ foreground: 'denied' }, ['foreground']],
-    [{ foreground: 'blocked' }, ['app']],
-    [{ isPrecise: false }, ['app']],
-  ])('for %j takes the steps %j', async (access, expected) => {
+describe.each([
+  [{}, [], []],
+  [{ areServicesEnabled: false }, [], ['location']],
+  [{ foreground: 'denied' }, ['foreground'], []],
+  [{ foreground: 'blocked' }, [], ['app']],
+  [{ isPrecise: false }, [], ['app']],
+])('resolveLocationProblem for %j', (access, expectedRequests, expectedSettings) => {
+  it(`requests the permissions [${expectedRequests}]`, async () => {
     const services = createServices(access);
     await resolveLocationProblem(services);
-    expect([...services.locationSource.permissionRequests, ...services.appLauncher.openedSettings]).toEqual(
-      expected,
-    );
+    expect(services.locationSource.permissionRequests).toEqual(expectedRequests);
+  });
+
+  it(`opens the settings [${expectedSettings}]`, async () => {
+    const services = createServices(access);
+    await resolveLocationProblem(services);
+    expect(services.appLauncher.openedSettings).toEqual(expectedSettings);
   });
 });
 
@@ -58,7 +63,7 @@ describe('findCurrentFix', () => {
 
   it('returns null at the timeout', async () => {
     const services = createServices();
-    services.locationSource.stallCurrentFix = true;
+    services.locationSource.shouldStallCurrentFix = true;
     const fix = findCurrentFix(services, 1000);
     await jest.advanceTimersByTimeAsync(1000);
     expect(await fix).toBeNull();

@@ -1,17 +1,18 @@
 import { HOUR_MS } from '../../../src/utils/time';
-import { createHarness, setUpSampleTown } from '../Ride/rideHarness';
+import { createRideHarness } from '../../harness/createRideHarness';
+import { setUpSampleTown } from '../../harness/sampleTown';
 
 setUpSampleTown();
 
 async function startPractice(options?) {
-  const harness = await createHarness(options);
+  const harness = await createRideHarness(options);
   const { practice } = harness.app;
   const getState = () => practice.store.getState().practice;
   harness.storage.writes.length = 0;
   practice.startPractice(harness.trip);
 
-  /** Steps to the end, and returns the views from the current one on. */
-  async function stepToEnd() {
+  /** Advances to the last step, and returns the views from the current one on. */
+  async function collectRemainingViews() {
     const views = [getState().view];
     while (getState().stepIndex < getState().stepCount - 1) {
       await jest.advanceTimersByTimeAsync(0);
@@ -21,20 +22,22 @@ async function startPractice(options?) {
     return views;
   }
 
-  function stepUntil(kind) {
+  function advanceToInstruction(kind) {
     while (getState().view.status.instructionKind !== kind) practice.showNextStep();
   }
-  return { ...harness, stepUntil, practice, getState, stepToEnd };
+  return { ...harness, advanceToInstruction, practice, getState, collectRemainingViews };
 }
 
 const listKinds = (views) => views.map(({ status }) => status.instructionKind);
 
 describe('practice', () => {
   it('follows the trip in route order', async () => {
-    const { path } = await createHarness();
+    const { path } = await createRideHarness();
     const checkpointsM = [200, path.getStopM(2) + 150];
-    const { stepToEnd } = await startPractice({ settings: { warnStops: 2 }, checkpointsM });
-    expect((await stepToEnd()).map(({ status }) => `${status.instructionKind} ${status.stopsLeft}`)).toEqual([
+    const { collectRemainingViews } = await startPractice({ settings: { warnStops: 2 }, checkpointsM });
+    expect(
+      (await collectRemainingViews()).map(({ status }) => `${status.instructionKind} ${status.stopsLeft}`),
+    ).toEqual([
       'goToStop 5',
       'waitForBus 5',
       'getOnBus 5',
@@ -51,42 +54,49 @@ describe('practice', () => {
   });
 
   it('has no bell warning with warnStops 1', async () => {
-    const { stepToEnd } = await startPractice();
-    expect(listKinds(await stepToEnd())).not.toContain('bellWarning');
+    const { collectRemainingViews } = await startPractice();
+    expect(listKinds(await collectRemainingViews())).not.toContain('bellWarning');
   });
 
   it('goes from boarding to the bell on a trip of one stop', async () => {
-    const { stepToEnd } = await startPractice({ settings: { warnStops: 3 }, leg: { alightIndex: 2 } });
-    expect(listKinds(await stepToEnd()).slice(2, 4)).toEqual(['getOnBus', 'ringBell']);
+    const { collectRemainingViews } = await startPractice({
+      settings: { warnStops: 3 },
+      leg: { alightIndex: 2 },
+    });
+    expect(listKinds(await collectRemainingViews()).slice(2, 4)).toEqual(['getOnBus', 'ringBell']);
   });
 
   it('shows "Stay on the bus" twice on a long trip', async () => {
-    const { stepToEnd } = await startPractice({ leg: { boardIndex: 0, alightIndex: 9 } });
-    expect(listKinds(await stepToEnd()).filter((kind) => kind === 'stayOnBus')).toHaveLength(2);
+    const { collectRemainingViews } = await startPractice({ leg: { boardIndex: 0, alightIndex: 9 } });
+    expect(listKinds(await collectRemainingViews()).filter((kind) => kind === 'stayOnBus')).toHaveLength(2);
   });
 
-  it("plays the real bell's sound, vibration and speech", async () => {
-    const { stepUntil, soundPlayer, vibrator, speaker } = await startPractice();
-    stepUntil('ringBell');
+  it.each([
+    ['sound', ({ soundPlayer }) => soundPlayer.sounds, 'bell'],
+    ['vibration', ({ vibrator }) => vibrator.alerts, 'bell'],
+    ['speech', ({ speaker }) => speaker.spokenTexts, 'Ring the bell now. Pull the cord or press the button.'],
+  ])("plays the real bell's %s", async (_name, getOutputs, expected) => {
+    const harness = await startPractice();
+    harness.advanceToInstruction('ringBell');
     await jest.advanceTimersByTimeAsync(0);
-    expect([soundPlayer.sounds.at(-1), vibrator.alerts.at(-1), speaker.spokenTexts.at(-1)]).toEqual([
-      'bell',
-      'bell',
-      'Ring the bell now. Pull the cord or press the button.',
-    ]);
+    expect(getOutputs(harness).at(-1)).toBe(expected);
   });
 
   it('speaks only on request with voice off', async () => {
-    const { practice, speaker, stepToEnd } = await startPractice({ settings: { voice: false } });
-    await stepToEnd();
+    const { practice, speaker, collectRemainingViews } = await startPractice({ settings: { voice: false } });
+    await collectRemainingViews();
     practice.repeatInstruction();
     expect(speaker.spokenTexts).toEqual(['Your trip is done. Goodbye.']);
   });
 
-  it('uses no GPS, notification or storage', async () => {
-    const { stepToEnd, locationSource, notifier, storage } = await startPractice();
-    await stepToEnd();
-    expect([locationSource.startedIntervalsS, notifier.notifications, storage.writes]).toEqual([[], [], []]);
+  it.each([
+    ['starts no tracking', ({ locationSource }) => locationSource.startedIntervalsS],
+    ['sends no notification', ({ notifier }) => notifier.notifications],
+    ['writes no record', ({ storage }) => storage.writes],
+  ])('%s', async (_name, getCalls) => {
+    const harness = await startPractice();
+    await harness.collectRemainingViews();
+    expect(getCalls(harness)).toEqual([]);
   });
 
   it('has a sign and a countdown once the schedule has expired', async () => {
@@ -100,18 +110,18 @@ describe('practice', () => {
   });
 
   it('replaces the remaining steps after a missed stop', async () => {
-    const { practice, stepUntil, stepToEnd } = await startPractice();
-    stepUntil('getOff');
+    const { practice, advanceToInstruction, collectRemainingViews } = await startPractice();
+    advanceToInstruction('getOff');
     practice.missStop();
-    expect(listKinds(await stepToEnd())).toEqual(['missedStop', 'stayHere']);
+    expect(listKinds(await collectRemainingViews())).toEqual(['missedStop', 'stayHere']);
   });
 
-  it('returns to the plain ride on stepping back from a missed stop', async () => {
-    const { practice, stepUntil, stepToEnd } = await startPractice();
-    stepUntil('getOff');
+  it('returns to the normal steps on stepping back from a missed stop', async () => {
+    const { practice, advanceToInstruction, collectRemainingViews } = await startPractice();
+    advanceToInstruction('getOff');
     practice.missStop();
     practice.showPreviousStep();
-    expect(listKinds(await stepToEnd())).toEqual(['getOff', 'arrived', 'offBus']);
+    expect(listKinds(await collectRemainingViews())).toEqual(['getOff', 'arrived', 'offBus']);
   });
 
   it('cannot miss the stop before boarding', async () => {

@@ -2,14 +2,15 @@ import { proposeReturnLeg } from '../../../src/controllers/Transit/returnLeg';
 import { HOUR_MS } from '../../../src/utils/time';
 import { buildTripDraft } from '../../builders/records';
 import { buildFix } from '../../builders/rides';
-import { createHarness, setUpSampleTown } from '../Ride/rideHarness';
+import { createRideHarness } from '../../harness/createRideHarness';
+import { setUpSampleTown } from '../../harness/sampleTown';
 
 setUpSampleTown();
 
 /** Route 22 runs from 7:00 to 19:00, and not on Sundays. */
 function createDaytimeHarness(localTime) {
   jest.setSystemTime(Date.parse(`2026-10-05T${localTime}:00-07:00`));
-  return createHarness({ leg: { routeId: '22' } });
+  return createRideHarness({ leg: { routeId: '22' } });
 }
 
 const findProblem = ({ app, trip }, acceptedKinds = []) => app.readiness.findProblem(trip, acceptedKinds);
@@ -19,15 +20,15 @@ function saveReturnTrip({ app, schedule, trip }) {
 }
 
 describe('findProblem', () => {
-  it('finds none when all is well', async () => {
-    const harness = await createHarness();
+  it('finds none when every check passes', async () => {
+    const harness = await createRideHarness();
     harness.locationSource.currentFix = buildFix(harness.trip.boardStop);
     expect(await findProblem(harness)).toBeNull();
   });
 
   it('finds none after one second without a position', async () => {
-    const harness = await createHarness();
-    harness.locationSource.stallCurrentFix = true;
+    const harness = await createRideHarness();
+    harness.locationSource.shouldStallCurrentFix = true;
     const problem = findProblem(harness);
     await jest.advanceTimersByTimeAsync(1000);
     expect(await problem).toBeNull();
@@ -42,7 +43,7 @@ describe('findProblem', () => {
     ],
     ['lowBattery', ({ battery }) => (battery.level = 0.1)],
   ])('finds %s', async (kind, injectFault) => {
-    const harness = await createHarness();
+    const harness = await createRideHarness();
     injectFault(harness);
     expect(await findProblem(harness)).toEqual({ kind });
   });
@@ -77,7 +78,7 @@ describe('findProblem', () => {
   });
 
   it('skips the time checks once the schedule has expired', async () => {
-    const harness = await createHarness();
+    const harness = await createRideHarness();
     jest.setSystemTime(harness.schedule.getInfo().validity.endMs + HOUR_MS);
     expect(await findProblem(harness)).toBeNull();
   });

@@ -1,16 +1,18 @@
 import { getNextLegDeparture } from '../../../src/controllers/Transit/tripLegs';
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time';
-import { createHarness, neverResolve, setUpSampleTown } from './rideHarness';
+import { createPendingPromise } from '../../builders/createPendingPromise';
+import { createRideHarness } from '../../harness/createRideHarness';
+import { setUpSampleTown } from '../../harness/sampleTown';
 
 setUpSampleTown();
 
 /** Sets the clock to `leadMinutes` before a scheduled bus. Route 14 runs every 15 minutes. */
 async function createWaitHarness(leadMinutes, options?) {
-  const harness = await createHarness(options);
+  const harness = await createRideHarness(options);
   const bus = getNextLegDeparture(harness.schedule, harness.trip, Date.now() + HOUR_MS);
   const dueMs = Date.parse(bus.scheduledAt);
   jest.setSystemTime(dueMs - leadMinutes * MINUTE_MS);
-  return Object.assign(harness, { bus, dueMs, getWait: () => harness.getView().busWait });
+  return Object.assign(harness, { bus, dueMs, getBusWait: () => harness.getView().busWait });
 }
 
 /** Every bus runs `delayMinutes` late, and leaves the feed's list once it has left the stop. */
@@ -31,7 +33,7 @@ describe('with the timetable', () => {
   it('counts down whole minutes to the next bus', async () => {
     const harness = await createWaitHarness(4.5);
     await harness.startAtStop();
-    expect(harness.getWait()).toMatchObject({
+    expect(harness.getBusWait()).toMatchObject({
       departure: harness.bus,
       minutesLeft: 4,
       isLiveDataMissing: false,
@@ -42,57 +44,77 @@ describe('with the timetable', () => {
     const harness = await createWaitHarness(3);
     harness.areTimersPaused = true;
     await harness.startAtStop();
-    await harness.standStill(8 * 60);
+    await harness.playStationaryFixes(8 * 60);
     expect(harness.countAlerts('Get on bus 14')).toBe(1);
   });
 
-  it('stays at zero and says that the bus may be late', async () => {
+  async function waitPastDueTime() {
     const harness = await createWaitHarness(2);
     await harness.startAtStop();
-    await harness.standStill(5 * 60);
-    expect([harness.getKind(), harness.getWait().minutesLeft]).toEqual(['busLate', 0]);
+    await harness.playStationaryFixes(5 * 60);
+    return harness;
+  }
+
+  it('stays at zero after the due time', async () => {
+    const harness = await waitPastDueTime();
+    expect(harness.getBusWait().minutesLeft).toBe(0);
+  });
+
+  it('says that the bus may be late after the due time', async () => {
+    const harness = await waitPastDueTime();
+    expect(harness.getInstructionKind()).toBe('busLate');
   });
 
   it('moves to the next bus after 10 minutes', async () => {
     const harness = await createWaitHarness(1);
     await harness.startAtStop();
-    await harness.standStill(11 * 60);
-    expect(harness.getWait()).toMatchObject({ minutesLeft: 4, hasSkippedLateBus: true });
+    await harness.playStationaryFixes(11 * 60);
+    expect(harness.getBusWait()).toMatchObject({ minutesLeft: 4, hasSkippedLateBus: true });
   });
 
   it('guides a rider who boards after 20 minutes without moving', async () => {
     const harness = await createWaitHarness(5);
     await harness.startAtStop();
-    await harness.standStill(20 * 60);
+    await harness.playStationaryFixes(20 * 60);
     await harness.driveToBell();
     expect(harness.countAlerts('Ring the bell now')).toBe(1);
   });
 
-  it('guides a rider whose bus leaves early', async () => {
+  async function boardEarlyBus() {
     const harness = await createWaitHarness(6);
     await harness.boardBus();
-    expect([harness.getKind(), harness.getWait()]).toEqual(['stayOnBus', null]);
+    return harness;
+  }
+
+  it('guides a rider whose bus leaves early', async () => {
+    const harness = await boardEarlyBus();
+    expect(harness.getInstructionKind()).toBe('stayOnBus');
+  });
+
+  it('ends the countdown on boarding', async () => {
+    const harness = await boardEarlyBus();
+    expect(harness.getBusWait()).toBeNull();
   });
 
   it('does not call a bus late that left before the ride started', async () => {
     const harness = await createWaitHarness(-2);
     await harness.startAtStop();
-    expect(harness.getWait()).toMatchObject({ minutesLeft: 12, hasSkippedLateBus: false });
+    expect(harness.getBusWait()).toMatchObject({ minutesLeft: 12, hasSkippedLateBus: false });
   });
 
   it('does not call a bus late that left before the rider reached the stop', async () => {
     const harness = await createWaitHarness(1);
     await harness.app.ride.startRide(harness.trip);
     await jest.advanceTimersByTimeAsync(3 * MINUTE_MS);
-    await harness.standStill(5);
-    expect(harness.getWait()).toMatchObject({ minutesLeft: 12, hasSkippedLateBus: false });
+    await harness.playStationaryFixes(5);
+    expect(harness.getBusWait()).toMatchObject({ minutesLeft: 12, hasSkippedLateBus: false });
   });
 
   it('waits for the branch that reaches the stop and names the other', async () => {
     const leg = { routeId: '3', headsign: 'Airport', alightIndex: 6 };
     const harness = await createWaitHarness(30, { leg });
     await harness.startAtStop();
-    expect(harness.getWait()).toMatchObject({
+    expect(harness.getBusWait()).toMatchObject({
       departure: { headsign: '3 Airport' },
       otherBus: { headsign: '3 Valley Hospital' },
     });
@@ -114,21 +136,21 @@ describe('with a live feed', () => {
     const harness = await createWaitHarness(4.5);
     predictDelay(harness, 3);
     await harness.startAtStop();
-    expect(harness.getWait()).toMatchObject({ minutesLeft: 7, departure: { isLive: true } });
+    expect(harness.getBusWait()).toMatchObject({ minutesLeft: 7, departure: { isLive: true } });
   });
 
   it('waits for a delayed bus whose scheduled time has passed', async () => {
     const harness = await createWaitHarness(-2);
     predictDelay(harness, 5);
     await harness.startAtStop();
-    expect(harness.getWait().departure.tripRef).toBe(harness.bus.tripRef);
+    expect(harness.getBusWait().departure.tripRef).toBe(harness.bus.tripRef);
   });
 
   it('does not wait for a bus that has left early', async () => {
     const harness = await createWaitHarness(2);
     predictDelay(harness, -3);
     await harness.startAtStop();
-    await harness.standStill(4 * 60);
+    await harness.playStationaryFixes(4 * 60);
     expect(harness.listAlertTitles()).toEqual(['Go to stop', 'Wait for bus 14']);
   });
 
@@ -136,26 +158,26 @@ describe('with a live feed', () => {
     const harness = await createWaitHarness(8);
     predictDelay(harness, 0);
     await harness.startAtStop();
-    await harness.standStill(60);
+    await harness.playStationaryFixes(60);
     expect(harness.transitFeed.getDepartures).toHaveBeenCalledTimes(3);
   });
 
   it.each([
     ['offline', ({ network }) => network.setOnline(false)],
-    ['stalled', ({ transitFeed }) => transitFeed.getDepartures.mockImplementation(neverResolve)],
+    ['stalled', ({ transitFeed }) => transitFeed.getDepartures.mockImplementation(createPendingPromise)],
     ['refused', ({ transitFeed }) => transitFeed.getDepartures.mockRejectedValue(new Error('Refused.'))],
   ])('falls back to the scheduled time when %s', async (_, injectFault) => {
     const harness = await createWaitHarness(8);
     predictDelay(harness, 3);
     await harness.startAtStop();
     injectFault(harness);
-    await harness.standStill(40);
-    expect(harness.getWait()).toMatchObject({ departure: harness.bus, isLiveDataMissing: true });
+    await harness.playStationaryFixes(40);
+    expect(harness.getBusWait()).toMatchObject({ departure: harness.bus, isLiveDataMissing: true });
   });
 });
 
 describe('vehicle status', () => {
-  async function boardWithVehicle(leadMinutes, isLive) {
+  async function boardBusWithVehicleStatus(leadMinutes, isLive) {
     const harness = await createWaitHarness(leadMinutes);
     if (isLive) predictDelay(harness, 0);
     harness.transitFeed.getVehicleStatus = jest.fn(async () => ({
@@ -163,16 +185,16 @@ describe('vehicle status', () => {
     }));
     await harness.boardBus();
     await harness.driveToBell();
-    await harness.standStill(15);
+    await harness.playStationaryFixes(15);
     return harness;
   }
 
   it('says to get off when the boarded bus is reported at the stop', async () => {
-    expect((await boardWithVehicle(0.5, true)).getKind()).toBe('getOff');
+    expect((await boardBusWithVehicleStatus(0.5, true)).getInstructionKind()).toBe('getOff');
   });
 
   it('is not polled when no bus was due at boarding', async () => {
-    expect((await boardWithVehicle(6, true)).transitFeed.getVehicleStatus).not.toHaveBeenCalled();
+    expect((await boardBusWithVehicleStatus(6, true)).transitFeed.getVehicleStatus).not.toHaveBeenCalled();
   });
 
   it('follows the bus that moved off, not the one due at a wrong tap', async () => {
@@ -181,13 +203,13 @@ describe('vehicle status', () => {
     const getVehicleStatus = jest.spyOn(harness.transitFeed, 'getVehicleStatus');
     await harness.startAtStop();
     await harness.app.ride.performAction('confirmOnBus');
-    await harness.standStill(15 * 60);
-    await harness.driveTo(200);
+    await harness.playStationaryFixes(15 * 60);
+    await harness.driveToDistance(200);
     const nextBus = getNextLegDeparture(harness.schedule, harness.trip, harness.dueMs + MINUTE_MS);
     expect(new Set(getVehicleStatus.mock.calls.flat())).toEqual(new Set([nextBus.tripRef]));
   });
 
   it('is not polled when only the timetable names the bus', async () => {
-    expect((await boardWithVehicle(0.5, false)).transitFeed.getVehicleStatus).not.toHaveBeenCalled();
+    expect((await boardBusWithVehicleStatus(0.5, false)).transitFeed.getVehicleStatus).not.toHaveBeenCalled();
   });
 });

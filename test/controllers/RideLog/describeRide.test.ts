@@ -3,12 +3,12 @@ import { describePracticeTopics } from '../../../src/controllers/RideLog/describ
 import { describeRide, describeTimeline } from '../../../src/controllers/RideLog/describeRide';
 import { EXPORT_COLUMNS } from '../../../src/controllers/RideLog/exportRows';
 import { summarizeRides } from '../../../src/controllers/RideLog/summarizeRides';
+import { loadSampleSchedule } from '../../builders/loadSampleSchedule';
 import { buildRideLog } from '../../builders/records';
-import { loadSampleSchedule } from '../../fakes/loadSampleSchedule';
 
 const EVENT_TIME = '2026-10-05T17:10:00.000Z';
 
-test('a ride is dated in the agency time zone', async () => {
+it('dates a ride in the agency time zone', async () => {
   const rideLog = buildRideLog({
     startedAt: '2026-10-06T03:30:00.000Z',
     endedAt: '2026-10-06T04:00:00.000Z',
@@ -17,13 +17,13 @@ test('a ride is dated in the agency time zone', async () => {
   expect(describeRide(await loadSampleSchedule(), rideLog).startText).toBe('October 5, 2026 at 8:30 PM');
 });
 
-test('a ride without events has a timeline entry for its end', async () => {
+it('gives a ride without events a timeline entry for its end', async () => {
   expect(describeTimeline(await loadSampleSchedule(), buildRideLog())).toEqual([
     { clockTime: '10:25 AM', text: 'The ride ended', tone: 'routine' },
   ]);
 });
 
-test('a missed stop and a text about it are distinct entries', async () => {
+it('lists a missed stop and a text about it as distinct entries', async () => {
   const rideLog = buildRideLog({
     events: [
       { type: 'stateChange', detail: 'missedStop', at: EVENT_TIME },
@@ -38,7 +38,7 @@ test('a missed stop and a text about it are distinct entries', async () => {
   ]);
 });
 
-test('practice topics are sorted by frequency', () => {
+it('sorts practice topics by frequency', () => {
   const wrongBusRide = buildRideLog({ events: [{ type: 'offRoute', detail: 'wrongBus', at: EVENT_TIME }] });
   const summary = summarizeRides([buildRideLog({ outcome: 'missed' }), wrongBusRide, wrongBusRide]);
 
@@ -48,10 +48,10 @@ test('practice topics are sorted by frequency', () => {
   ]);
 });
 
-test('rides without a problem give no practice topic', () => {
+it('suggests no practice topic for rides without a problem', () => {
   expect(describePracticeTopics(summarizeRides([buildRideLog()]))).toEqual([]);
 });
 
-test('every export column has a description', () => {
+it('describes every export column', () => {
   expect(EXPORT_COLUMNS.filter((column) => describeColumn(column) === column)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { describeStopDirection, getBoardingOptions } from '../../../src/controllers/Transit/boardingOptions';
-import { buildTripSchedule } from '../../scripts/feed/buildFeed';
+import { buildTripSchedule } from '../../builders/feeds';
 
 describe('getBoardingOptions', () => {
   it.each([

@@ -8,7 +8,7 @@ import {
   joinLines,
   MONDAY,
   STOP_TIMES_HEADER,
-} from '../../scripts/feed/buildFeed';
+} from '../../builders/feeds';
 
 const CALENDAR_DATES_HEADER = 'service_id,date,exception_type';
 
@@ -124,14 +124,14 @@ describe('service days', () => {
 
   it.each([
     ['spring', '2026-03-07T00:00-08:00', ['2026-03-07T16:00:00.000Z', '2026-03-08T15:00:00.000Z']],
-    ['autumn', '2026-10-31T00:00-07:00', ['2026-10-31T15:00:00.000Z', '2026-11-01T16:00:00.000Z']],
+    ['fall', '2026-10-31T00:00-07:00', ['2026-10-31T15:00:00.000Z', '2026-11-01T16:00:00.000Z']],
   ])('keep 08:00 across the %s clock change', async (_, startTime, expectedInstants) => {
     expect(getInstants(await buildSchedule(), 'A', startTime, 2)).toEqual(expectedInstants);
   });
 
   it.each([
     ['spring', '2026-03-07T12:00-08:00', '2026-03-08T07:30:00.000Z'],
-    ['autumn', '2026-10-31T12:00-07:00', '2026-11-01T08:30:00.000Z'],
+    ['fall', '2026-10-31T12:00-07:00', '2026-11-01T08:30:00.000Z'],
   ])(
     'count 00:30 from noon minus 12 hours on the day of the %s clock change',
     async (_, startTime, instant) => {

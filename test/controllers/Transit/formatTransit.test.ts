@@ -9,7 +9,7 @@ import {
   getWalkMinutes,
   splitHeadsign,
 } from '../../../src/controllers/Transit/formatTransit';
-import { buildSchedule, getMondayMs, zipFeed } from '../../scripts/feed/buildFeed';
+import { buildSchedule, getMondayMs, zipFeed } from '../../builders/feeds';
 
 let schedule;
 beforeAll(async () => {

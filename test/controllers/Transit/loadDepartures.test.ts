@@ -1,5 +1,6 @@
 import { loadDepartures } from '../../../src/controllers/Transit/loadDepartures';
-import { buildTripSchedule, getMondayMs, MONDAY } from '../../scripts/feed/buildFeed';
+import { createPendingPromise } from '../../builders/createPendingPromise';
+import { buildTripSchedule, getMondayMs, MONDAY } from '../../builders/feeds';
 
 let schedule;
 let scheduledResult;
@@ -10,7 +11,7 @@ beforeAll(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
-function loadFromFeed(getDepartures, isOnline = true) {
+function loadFeedDepartures(getDepartures, isOnline = true) {
   const clock = { getNowMs: () => getMondayMs('07:45') };
   return loadDepartures(
     { schedule, clock, transitFeed: { getDepartures }, network: { isOnline: () => isOnline } },
@@ -22,23 +23,23 @@ function loadFromFeed(getDepartures, isOnline = true) {
 it("sorts the feed's departures by predicted time", async () => {
   const [first, second] = scheduledResult.departures;
   const delayedFirst = { ...first, predictedAt: new Date(getMondayMs('08:15')).toISOString(), isLive: true };
-  expect(await loadFromFeed(async () => [delayedFirst, second])).toEqual({
+  expect(await loadFeedDepartures(async () => [delayedFirst, second])).toEqual({
     departures: [second, delayedFirst],
     isLiveDataMissing: false,
   });
 });
 
 it('uses the schedule when offline', async () => {
-  expect(await loadFromFeed(async () => [], false)).toEqual(scheduledResult);
+  expect(await loadFeedDepartures(async () => [], false)).toEqual(scheduledResult);
 });
 
 it('uses the schedule when the feed refuses', async () => {
-  expect(await loadFromFeed(() => Promise.reject(new Error('HTTP 429')))).toEqual(scheduledResult);
+  expect(await loadFeedDepartures(() => Promise.reject(new Error('HTTP 429')))).toEqual(scheduledResult);
 });
 
 it('uses the schedule when the feed stalls for 5 s', async () => {
   jest.useFakeTimers();
-  const result = loadFromFeed(() => new Promise(() => {}));
+  const result = loadFeedDepartures(createPendingPromise);
   await jest.advanceTimersByTimeAsync(5000);
   expect(await result).toEqual(scheduledResult);
 });

@@ -1,5 +1,5 @@
 import { getScheduleValidity } from '../../../src/controllers/Transit/scheduleValidity';
-import { buildSchedule } from '../../scripts/feed/buildFeed';
+import { buildSchedule } from '../../builders/feeds';
 
 it.each([
   ['2025-12-31T23:59', 'notStarted'],

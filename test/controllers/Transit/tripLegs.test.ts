@@ -8,6 +8,7 @@ import {
   getLegDurationMs,
   getNextLegDeparture,
 } from '../../../src/controllers/Transit/tripLegs';
+import { buildFeedLeg } from '../../builders/buildFeedLeg';
 import {
   BASE_FILES,
   buildSchedule,
@@ -17,13 +18,12 @@ import {
   getTimes,
   MONDAY,
   STOPS,
-} from '../../scripts/feed/buildFeed';
-import { buildLeg } from './buildLeg';
+} from '../../builders/feeds';
 
 /** Returns the stops ridden on each pattern that serves the leg. */
 async function getRides(tripSpecs, boardStop, alightStop) {
   const schedule = await buildTripSchedule(...tripSpecs);
-  return findLegPatterns(schedule, buildLeg(schedule, boardStop, alightStop)).map(
+  return findLegPatterns(schedule, buildFeedLeg(schedule, boardStop, alightStop)).map(
     ({ pattern, boardIndex, alightIndex }) =>
       pattern.stops
         .slice(boardIndex, alightIndex + 1)
@@ -74,7 +74,7 @@ describe('findLegPatterns', () => {
     expect(await getRides([{ stops: 'ABCBD' }, { stops: 'CBD' }], 'B', 'D')).toEqual(['BD', 'BD']);
   });
 
-  it('excludes a pattern that goes the long way round', async () => {
+  it('excludes a pattern that goes the long way around', async () => {
     expect(await getRides([{ stops: 'ABCDE' }, { stops: 'AedcbEDCB' }], 'A', 'B')).toEqual(['AB']);
   });
 
@@ -91,8 +91,8 @@ describe('findLegPatterns', () => {
 describe('doesLegMatchSchedule after a replacement', () => {
   const editStops = (text, replacement) => ({ 'stops.txt': STOPS.replace(text, replacement) });
 
-  async function doesMatch(files) {
-    return doesLegMatchSchedule(await buildSchedule(files), buildLeg(await buildSchedule(), 'A', 'C'));
+  async function doesLegMatchFeed(files) {
+    return doesLegMatchSchedule(await buildSchedule(files), buildFeedLeg(await buildSchedule(), 'A', 'C'));
   }
 
   it.each([
@@ -102,7 +102,7 @@ describe('doesLegMatchSchedule after a replacement', () => {
     ['a respelled name', editStops('Main St at Cedar Ave', 'MAIN STREET & CEDAR AVENUE')],
     ['a word added to a name', editStops('Cedar Ave', 'Cedar Ave Northbound')],
   ])('is true with %s', async (_, files) => {
-    expect(await doesMatch(files)).toBe(true);
+    expect(await doesLegMatchFeed(files)).toBe(true);
   });
 
   it.each([
@@ -118,7 +118,7 @@ describe('doesLegMatchSchedule after a replacement', () => {
     ['another stop name', editStops('Cedar Ave', 'Library')],
     ['another route number', { 'routes.txt': BASE_FILES['routes.txt'].replace('r1,1,', 'r1,7,') }],
   ])('is false with %s', async (_, files) => {
-    expect(await doesMatch(files)).toBe(false);
+    expect(await doesLegMatchFeed(files)).toBe(false);
   });
 });
 
@@ -133,7 +133,7 @@ describe('leg times', () => {
       { stops: 'ABD', headsign: '1 Douglas', starts: ['08:30'] },
       { stops: 'AB', starts: ['08:10'] },
     );
-    leg = buildLeg(schedule, 'A', 'C');
+    leg = buildFeedLeg(schedule, 'A', 'C');
   });
 
   it('lists only the buses that serve the leg, in time order', () => {

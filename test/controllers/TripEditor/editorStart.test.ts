@@ -1,9 +1,9 @@
 import { createTripLeg } from '../../../src/controllers/Transit/legPatterns';
 import { createEditorStart } from '../../../src/controllers/TripEditor/editorStart';
 import { getAlightStatus, restoreSelection } from '../../../src/controllers/TripEditor/legSelection';
+import { loadSampleSchedule } from '../../builders/loadSampleSchedule';
 import { buildTripDraft } from '../../builders/records';
 import { buildLeg } from '../../builders/rides';
-import { loadSampleSchedule } from '../../fakes/loadSampleSchedule';
 
 let schedule;
 

@@ -11,7 +11,7 @@ import {
   STOP_TIMES_HEADER,
   STOPS,
   zipFeed,
-} from './buildFeed';
+} from '../../builders/feeds';
 
 const mapFiles = (transform) =>
   Object.fromEntries(Object.entries(BASE_FILES).map(([name, text]) => [name, transform(text)]));
@@ -22,7 +22,7 @@ const mapRows = (transform) => (text) =>
       .split('\n')
       .map((line) => transform(line.split(',')).join()),
   );
-const buildWithStopTimes = (...rows) =>
+const buildScheduleWithStopTimes = (...rows) =>
   buildSchedule({ 'stop_times.txt': joinLines(STOP_TIMES_HEADER, ...rows) });
 
 async function getWarnings(files) {
@@ -141,7 +141,7 @@ describe('trips', () => {
   });
 
   it('applies a stop_headsign to its own stop only', async () => {
-    const schedule = await buildWithStopTimes(
+    const schedule = await buildScheduleWithStopTimes(
       't1,A,1,8:00:00,8:00:00,,,1 Mall',
       't1,B,2,8:05:00,8:05:00',
       't1,C,3,8:10:00,8:10:00',
@@ -153,7 +153,7 @@ describe('trips', () => {
   });
 
   it('orders stops by numeric stop_sequence', async () => {
-    const schedule = await buildWithStopTimes(
+    const schedule = await buildScheduleWithStopTimes(
       't1,C,10,8:10:00,8:10:00',
       't1,A,1,8:00:00,8:00:00',
       't1,B,2,8:05:00,8:05:00',
@@ -162,17 +162,21 @@ describe('trips', () => {
   });
 
   it('lists the departure time of a bus that waits at a stop', async () => {
-    const schedule = await buildWithStopTimes('t1,A,1,7:50:00,8:00:00', 't1,B,2,8:05:00,8:05:00');
+    const schedule = await buildScheduleWithStopTimes('t1,A,1,7:50:00,8:00:00', 't1,B,2,8:05:00,8:05:00');
     expect(getTimes(schedule.getDepartures('A', MONDAY))).toEqual(['08:00']);
   });
 
   it('interpolates a blank time by the distance between stops', async () => {
-    const schedule = await buildWithStopTimes('t1,A,1,8:00:00,8:00:00', 't1,B,2,,', 't1,E,3,8:20:00,8:30:00');
+    const schedule = await buildScheduleWithStopTimes(
+      't1,A,1,8:00:00,8:00:00',
+      't1,B,2,,',
+      't1,E,3,8:20:00,8:30:00',
+    );
     expect(getTimes(schedule.getDepartures('B', MONDAY))).toEqual(['08:05']);
   });
 
   it('interpolates a blank time by shape_dist_traveled where the feed has it', async () => {
-    const schedule = await buildWithStopTimes(
+    const schedule = await buildScheduleWithStopTimes(
       't1,A,1,8:00:00,8:00:00,,,,0',
       't1,B,2,,,,,,3',
       't1,E,3,8:20:00,8:20:00,,,,4',

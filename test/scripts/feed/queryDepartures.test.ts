@@ -1,5 +1,5 @@
 import { queryDepartures } from '../../../scripts/feed/queryDepartures';
-import { buildSchedule, getTimes } from './buildFeed';
+import { buildSchedule, getTimes } from '../../builders/feeds';
 
 it.each(['2026-06-01T14:55:00Z', '2026-06-01T07:55:00-07:00', '2026-06-01T07:55', '2026-06-01 07:55'])(
   'lists the departures after %s',

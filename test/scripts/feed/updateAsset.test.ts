@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { updateAsset } from '../../../scripts/feed/updateAsset';
-import { BASE_FILES, createTripFiles, MONDAY, STOPS, zipFeed } from './buildFeed';
+import { BASE_FILES, createTripFiles, MONDAY, STOPS, zipFeed } from '../../builders/feeds';
 
 const AFTER_EXPIRY_MS = Date.parse('2027-06-01');
 let directory;

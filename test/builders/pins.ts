@@ -1,0 +1,3 @@
+/** Both differ from `TEST_PIN`. */
+export const NEW_PIN = '2468';
+export const WRONG_PIN = '9999';
