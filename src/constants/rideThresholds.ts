@@ -119,6 +119,8 @@ export const PASSING = {
   slowMarginM: 20,
   /** A bus that is leaving reaches this speed at about the margin, so the bell is hardly delayed. */
   slowMps: 6,
+  /** Below this, a braking bus halts within about 30 m, so it counts as slow too. */
+  brakingMps: 9,
   /** Above the speed noise of a phone at rest. */
   standingMps: 1,
   /** A standing bus gives many fixes, so some drift far. Its slow margin is at least this multiple of the accuracy. */

@@ -59,9 +59,10 @@ export function detectStopArrival(update: RideUpdate, { isAtBoardStop }: Observa
 }
 
 /** The rider has said that this is the bus, so it only has to leave the stop. */
-function hasConfirmedBusLeft({ state }: RideUpdate, { fix, previousFix, pattern }: Observation): boolean {
+function hasConfirmedBusLeft({ state }: RideUpdate, observation: Observation): boolean {
+  const { fix, previousFix, pattern } = observation;
   const isMoving = Math.max(fix.speedMps ?? 0, previousFix?.speedMps ?? 0) >= SPEED.slowMps;
-  return isMoving && getPassedM(state.match.progressM, fix) > pattern.boardStop.progressM;
+  return isMoving && getPassedM(state.match.progressM, observation) > pattern.boardStop.progressM;
 }
 
 function hasUnconfirmedBusLeft({ state }: RideUpdate, observation: Observation): boolean {

@@ -4,11 +4,12 @@ import { isEnRoute } from './rideQueries';
 import type { Observation, RideUpdate } from './rideUpdate';
 
 /** Noise never brings a passed stop back. A correction, or a change of pattern, does. */
-export function advancePassedProgress({ state }: RideUpdate, { fix, previousMatch }: Observation): void {
+export function advancePassedProgress({ state }: RideUpdate, observation: Observation): void {
+  const { previousMatch } = observation;
   const { journey, match } = state;
   const isSamePattern = match.patternIndex === previousMatch.patternIndex;
   if (journey.departedMs === null || (match.mode !== 'forward' && isSamePattern)) return;
-  const passedM = getPassedM(match.progressM, fix);
+  const passedM = getPassedM(match.progressM, observation);
   const isCorrection = !isSamePattern || match.progressM < journey.passedM - TRACKING.correctionM;
   journey.passedM = isCorrection ? passedM : Math.max(journey.passedM, passedM);
 }

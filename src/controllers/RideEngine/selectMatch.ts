@@ -1,9 +1,9 @@
 import { TRACKING } from '../../constants/rideThresholds';
-import type { Fix } from '../../types/geo';
 import type { Candidate, RidePlan } from '../../types/rideEngine';
 import { findMinimum } from './findMinimum';
 import { getPassedM } from './getPassedM';
 import { countStopsLeft, getPattern } from './rideQueries';
+import type { AcceptedFix } from './rideUpdate';
 
 /** The items that pass `predicate`, or all of them if none does. */
 function preferItems<Item>(items: Item[], predicate: (item: Item) => boolean): Item[] {
@@ -16,10 +16,10 @@ export function selectMatch(
   plan: RidePlan,
   candidates: Candidate[],
   patternIndex: number,
-  fix: Fix,
+  accepted: AcceptedFix,
 ): Candidate {
   const isBeforeBell = (candidate: Candidate) =>
-    countStopsLeft(getPattern(plan, candidate.patternIndex), getPassedM(candidate.progressM, fix)) > 1;
+    countStopsLeft(getPattern(plan, candidate.patternIndex), getPassedM(candidate.progressM, accepted)) > 1;
 
   let choices = candidates.filter(({ cost }) => cost <= TRACKING.plausibleCost);
   // A street that the route uses both ways fits either direction.

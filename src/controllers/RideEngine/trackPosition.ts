@@ -53,7 +53,7 @@ export function trackPosition({ plan, state }: RideUpdate, accepted: AcceptedFix
   });
   const candidates = pruneCandidates(results.flatMap((result) => result.candidates));
   const previousMatch = state.match;
-  state.match = selectMatch(plan, candidates, previousMatch.patternIndex, fix);
+  state.match = selectMatch(plan, candidates, previousMatch.patternIndex, accepted);
 
   if (movement.distanceM < TRACKING.stepM) {
     // A short step is matched but not stored, so that noise at a standstill does not add up.

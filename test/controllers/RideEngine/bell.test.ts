@@ -43,6 +43,11 @@ describe('the bell', () => {
     expect(ride.sendFix({ ...createCoordinate(1565), accuracyM: 20 }).findAlerts('ringBell')).toEqual([]);
   });
 
+  test('waits for a bus that is still braking for the previous stop', () => {
+    const ride = createWaitingRide().driveTo(1490).driveTo(1525, 0, 7);
+    expect(ride.findAlerts('ringBell')).toEqual([]);
+  });
+
   test('needs more distance from an inaccurate fix', () => {
     const ride = createWaitingRide().driveTo(1500);
     ride.fixOverrides = { accuracyM: 45 };
