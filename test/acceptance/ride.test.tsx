@@ -197,6 +197,11 @@ describe('acceptance 11: offline countdown', () => {
     const departure = getNextLegDeparture(getSampleSchedule(), trip, Date.now());
     const minutesLeft = Math.floor((Date.parse(departure?.scheduledAt ?? '') - Date.now()) / MINUTE_MS);
     expect(screen.getByText(`${minutesLeft} minutes`)).toBeOnTheScreen();
+  });
+
+  it('tags the time as scheduled', async () => {
+    await waitAtStop({ isOnline: false });
+
     expect(screen.getByText('scheduled')).toBeOnTheScreen();
   });
 

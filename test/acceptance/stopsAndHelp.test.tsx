@@ -1,5 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 
+import { getDistanceM } from '../../src/utils/geo';
 import { buildHelperDraft } from '../builders/records';
 import { enableLiveFeed } from '../harness/enableLiveFeed';
 import { createServicesAt, findStop, openNearbyStops, queryStopCards } from '../harness/nearbyStopsActions';
@@ -18,6 +19,19 @@ describe('acceptance 5: nearby stops', () => {
       .map((heading) => /Stop (\d+)/.exec(heading.props.accessibilityLabel)?.[1]);
     expect(codes.length).toBeGreaterThan(1);
     expect(codes).toEqual(getExpectedStops().map(({ stop }) => stop.code));
+  });
+
+  it('omits the stops beyond 500 m', async () => {
+    const position = findStop('Central Library');
+    await openNearbyStops(createServicesAt(position));
+    const distantStops = getSampleSchedule()
+      .getNearbyStops(position, 1000)
+      .filter(({ stop }) => getDistanceM(position, stop) > 500);
+
+    expect(distantStops).not.toEqual([]);
+    for (const { stop } of distantStops) {
+      expect(screen.queryByRole('button', { name: new RegExp(`Stop ${stop.code}`) })).toBeNull();
+    }
   });
 
   it('shows 3 departures a stop, tagged scheduled', async () => {

@@ -66,12 +66,12 @@ describe('alerts', () => {
     expect(existsSync(`assets/sounds/${content.sound}`)).toBe(true);
   });
 
+  it('carries the title and body', async () => {
+    expect((await sendRequest('bell')).content).toMatchObject({ title: 'Title', body: 'Body' });
+  });
+
   it('is time sensitive', async () => {
-    expect((await sendRequest('bell')).content).toMatchObject({
-      title: 'Title',
-      body: 'Body',
-      interruptionLevel: 'timeSensitive',
-    });
+    expect((await sendRequest('bell')).content.interruptionLevel).toBe('timeSensitive');
   });
 
   it('replaces the previous alert', async () => {

@@ -170,18 +170,16 @@ describe('practice', () => {
 });
 
 describe('driver card', () => {
-  it("shows the ride's stop, the note and the helper's number", async () => {
+  it.each([
+    ["the stop's name", ({ name }) => `Please tell me when we get to ${name}`],
+    ["the stop's code", ({ code }) => `Stop ${code}`],
+    ['the note', () => 'Please speak slowly.'],
+    ["the helper's number", () => '(360) 555-0142'],
+  ])('shows %s during a ride', async (_name, getExpectedText) => {
     const { trip } = await startRide({ settings: { driverCardNote: 'Please speak slowly.' } });
     await openDriverCard();
-    const { name, code } = trip.alightStop;
-    for (const text of [
-      `Please tell me when we get to ${name}`,
-      `Stop ${code}`,
-      'Please speak slowly.',
-      '(360) 555-0142',
-    ]) {
-      expect(screen.getByText(text)).toBeOnTheScreen();
-    }
+
+    expect(screen.getByText(getExpectedText(trip.alightStop))).toBeOnTheScreen();
   });
 
   it('is read aloud on request', async () => {

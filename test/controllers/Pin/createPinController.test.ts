@@ -43,7 +43,7 @@ describe('the PIN', () => {
     expect(isUnlocked()).toBe(false);
   });
 
-  it('is stored only in SecureStore, as a hash', () => {
+  it('is stored in SecureStore as a hash', () => {
     const hash = { salt: expect.stringMatching(/^\w{32}$/), hash: expect.stringMatching(/^\w{64}$/) };
     expect(JSON.parse(services.secureStorage.items.get('caregiverPin')).data).toEqual({
       pin: hash,
@@ -51,6 +51,9 @@ describe('the PIN', () => {
       failedAttemptCount: 0,
       lockedOutUntilMs: null,
     });
+  });
+
+  it('is not written to record storage', () => {
     expect(services.storage.items.size).toBe(0);
   });
 

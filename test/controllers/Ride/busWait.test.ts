@@ -166,7 +166,7 @@ describe('with a live feed', () => {
     ['offline', ({ network }) => network.setOnline(false)],
     ['stalled', ({ transitFeed }) => transitFeed.getDepartures.mockImplementation(createPendingPromise)],
     ['refused', ({ transitFeed }) => transitFeed.getDepartures.mockRejectedValue(new Error('Refused.'))],
-  ])('falls back to the scheduled time when %s', async (_, injectFault) => {
+  ])('falls back to the scheduled time when %s', async (_name, injectFault) => {
     const harness = await createWaitHarness(8);
     predictDelay(harness, 3);
     await harness.startAtStop();

@@ -1,3 +1,4 @@
+import { SERVICE_TIMEOUT_MS } from '../../../src/constants/rideTiming';
 import { createPendingPromise } from '../../builders/createPendingPromise';
 import { createRideHarness } from '../../harness/createRideHarness';
 import { setUpSampleTown } from '../../harness/sampleTown';
@@ -160,7 +161,7 @@ describe('speech', () => {
 describe.each([
   ['fails', () => Promise.reject(new Error('Injected failure.'))],
   ['hangs', createPendingPromise],
-])('when a service %s', (_, fault) => {
+])('when a service %s', (_name, fault) => {
   it.each([
     ['notifier', 'sendNotification'],
     ['notifier', 'scheduleNotification'],
@@ -192,14 +193,29 @@ describe.each([
 });
 
 describe('slow services', () => {
-  it('finishes a batch without waiting for the sound', async () => {
+  async function prepareBellBatchWithHungSound() {
     const harness = await createRideHarness();
     await harness.boardBus();
     harness.soundPlayer.playSound = createPendingPromise;
     const fixes = harness.path.buildDriveFixes(200, harness.path.getStopM(1) + 120);
     jest.setSystemTime(fixes.at(-1).timeMs);
-    await harness.locationSource.emitFixes(fixes);
+    return { harness, fixes };
+  }
+
+  it('processes a batch without waiting for the sound', async () => {
+    const { harness, fixes } = await prepareBellBatchWithHungSound();
+    await harness.app.ride.processFixes(fixes);
     expect(harness.getInstructionKind()).toBe('ringBell');
+  });
+
+  it('keeps the location task running until the sound times out', async () => {
+    const { harness, fixes } = await prepareBellBatchWithHungSound();
+    const onTaskEnd = jest.fn();
+    void harness.locationSource.emitFixes(fixes).then(onTaskEnd);
+    await jest.advanceTimersByTimeAsync(SERVICE_TIMEOUT_MS - 1);
+    expect(onTaskEnd).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(onTaskEnd).toHaveBeenCalledTimes(1);
   });
 
   it('raises an alert at the next fix when its write hangs and timers are paused', async () => {

@@ -20,7 +20,7 @@ describe('getBoardingOptions', () => {
     ],
     ['omits a bus that ends at the stop', [{ stops: 'AB' }], []],
     ['omits a bus that does not pick up', [{ stops: 'ABC', noPickup: 'B' }], []],
-  ])('%s', async (_, tripSpecs, expectedRides) => {
+  ])('%s', async (_name, tripSpecs, expectedRides) => {
     const options = getBoardingOptions(await buildTripSchedule(...tripSpecs), 'B');
     const rides = options.map(({ pattern, boardIndex }) =>
       pattern.stops

@@ -125,7 +125,7 @@ describe('service days', () => {
   it.each([
     ['spring', '2026-03-07T00:00-08:00', ['2026-03-07T16:00:00.000Z', '2026-03-08T15:00:00.000Z']],
     ['fall', '2026-10-31T00:00-07:00', ['2026-10-31T15:00:00.000Z', '2026-11-01T16:00:00.000Z']],
-  ])('keep 08:00 across the %s clock change', async (_, startTime, expectedInstants) => {
+  ])('keep 08:00 across the %s clock change', async (_name, startTime, expectedInstants) => {
     expect(getInstants(await buildSchedule(), 'A', startTime, 2)).toEqual(expectedInstants);
   });
 
@@ -134,7 +134,7 @@ describe('service days', () => {
     ['fall', '2026-10-31T12:00-07:00', '2026-11-01T08:30:00.000Z'],
   ])(
     'count 00:30 from noon minus 12 hours on the day of the %s clock change',
-    async (_, startTime, instant) => {
+    async (_name, startTime, instant) => {
       const schedule = await buildTripSchedule({ stops: 'AB', starts: ['00:30'] });
       expect(getInstants(schedule, 'A', startTime, 1)).toEqual([instant]);
     },

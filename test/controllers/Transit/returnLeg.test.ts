@@ -37,7 +37,7 @@ it.each([
   ['no bus runs back', []],
   ['the way back needs a transfer', [{ stops: 'cb' }, { stops: 'ba', routeId: 'r2' }]],
   ['the bus back does not pick up', [{ stops: 'dcba', noPickup: 'c' }]],
-])('proposes nothing when %s', async (_, tripSpecs) => {
+])('proposes nothing when %s', async (_name, tripSpecs) => {
   expect(await describeProposedLeg(...tripSpecs)).toBeNull();
 });
 

@@ -59,7 +59,7 @@ it.each([
   ['"Mc" with a space', 'mc leod', 'H'],
   ['a name that starts like a filler word', 'and', 'E'],
   ['a name while "and" is being typed', 'marine an', 'G'],
-])('finds %s', (_, query, expectedIds) => {
+])('finds %s', (_name, query, expectedIds) => {
   expect(searchIds(query)).toBe(expectedIds);
 });
 

@@ -51,7 +51,7 @@ describe('findLegPatterns', () => {
     ['no drop-off', { stops: 'ABC', noDropOff: 'C' }],
     ['another route', { stops: 'ABC', routeId: 'r2' }],
     ['another direction', { stops: 'ABC', directionId: 1 }],
-  ])('excludes a pattern with %s', async (_, spec) => {
+  ])('excludes a pattern with %s', async (_name, spec) => {
     expect(await getRides([{ stops: 'AC' }, spec], 'A', 'C')).toEqual(['AC']);
   });
 
@@ -101,7 +101,7 @@ describe('doesLegMatchSchedule after a replacement', () => {
     ['a position corrected by 11 m', editStops('48.02', '48.0201')],
     ['a respelled name', editStops('Main St at Cedar Ave', 'MAIN STREET & CEDAR AVENUE')],
     ['a word added to a name', editStops('Cedar Ave', 'Cedar Ave Northbound')],
-  ])('is true with %s', async (_, files) => {
+  ])('is true with %s', async (_name, files) => {
     expect(await doesLegMatchFeed(files)).toBe(true);
   });
 
@@ -117,7 +117,7 @@ describe('doesLegMatchSchedule after a replacement', () => {
     ['another stop code', editStops('C,102', 'C,999')],
     ['another stop name', editStops('Cedar Ave', 'Library')],
     ['another route number', { 'routes.txt': BASE_FILES['routes.txt'].replace('r1,1,', 'r1,7,') }],
-  ])('is false with %s', async (_, files) => {
+  ])('is false with %s', async (_name, files) => {
     expect(await doesLegMatchFeed(files)).toBe(false);
   });
 });
@@ -154,7 +154,7 @@ describe('leg times', () => {
     ['just after midnight', '2026-06-02T00:10-07:00', '2026-06-02T07:30:00.000Z'],
     ['after the night bus has left', '2026-06-02T01:00-07:00', '2026-06-03T07:30:00.000Z'],
     ['on a day without service', '2026-06-07T12:00-07:00', undefined],
-  ])("finds the service day's last bus %s", (_, time, expectedInstant) => {
+  ])("finds the service day's last bus %s", (_name, time, expectedInstant) => {
     expect(getLastLegDeparture(schedule, leg, Date.parse(time))?.scheduledAt).toBe(expectedInstant);
   });
 

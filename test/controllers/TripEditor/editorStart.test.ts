@@ -42,7 +42,7 @@ describe('restoreSelection', () => {
     ['the first branch', { routeId: '3', headsign: 'Hospital' }],
     ['the second branch', { routeId: '3', headsign: 'Airport' }],
     ['a whole loop', { routeId: '7', boardIndex: 0, alightIndex: 11 }],
-  ])('selects the same leg again on %s', (_, legOptions) => {
+  ])('selects the same leg again on %s', (_name, legOptions) => {
     const leg = buildLeg(schedule, legOptions);
 
     const { option, alightIndex } = restoreSelection(schedule, leg);

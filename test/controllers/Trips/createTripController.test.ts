@@ -33,13 +33,14 @@ describe('saveTrip', () => {
     expect(services.storage.writes).toEqual([[`trip:${id}`, `checkpoint:${id}:a`]]);
   });
 
-  it('keeps createdAt and advances updatedAt on an edit', async () => {
+  it.each([
+    ['keeps createdAt', { createdAt: '2026-10-05T17:00:00.000Z' }],
+    ['advances updatedAt', { updatedAt: '2026-10-06T09:00:00.000Z' }],
+  ])('%s on an edit', async (_name, expected) => {
     const trip = await saveTrip();
     jest.setSystemTime(new Date('2026-10-06T09:00:00Z'));
     await trips.saveTrip({ ...trip, name: 'Pool' });
-    expect(trips.store.getState().trips).toMatchObject([
-      { name: 'Pool', createdAt: '2026-10-05T17:00:00.000Z', updatedAt: '2026-10-06T09:00:00.000Z' },
-    ]);
+    expect(trips.store.getState().trips).toMatchObject([{ name: 'Pool', ...expected }]);
   });
 
   it('removes the record of a deleted checkpoint', async () => {
