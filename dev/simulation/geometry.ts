@@ -1,5 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 
+import { createPolyline, slicePolyline } from '../../src/controllers/RideEngine/polyline';
+import { getItem } from '../../src/controllers/Transit/collections';
 import type { Coordinate } from '../../src/types/geo';
 
 type Point = [lon: number, lat: number];
@@ -14,7 +16,7 @@ export function getDestination(origin: Coordinate, distanceM: number, bearing: n
 }
 
 export function getPositionAlong(line: Coordinate[], distanceM: number): Coordinate {
-  return toCoordinate(createRuler(line[0]).along(line.map(toPoint), distanceM));
+  return getItem(sliceLine(line, distanceM, distanceM), 0);
 }
 
 export function getBearingAlong(line: Coordinate[], distanceM: number): number {
@@ -23,8 +25,15 @@ export function getBearingAlong(line: Coordinate[], distanceM: number): number {
   return createRuler(line[0]).bearing(behind, ahead);
 }
 
+/** Measures as the ride engine does, so that a simulated bus halts where the engine expects the stop. */
 export function sliceLine(line: Coordinate[], startM: number, endM: number): Coordinate[] {
-  return createRuler(line[0]).lineSliceAlong(startM, endM, line.map(toPoint)).map(toCoordinate);
+  const polyline = createPolyline(line);
+  const clampDistance = (distanceM: number) =>
+    Math.max(0, Math.min(distanceM, polyline.at(-1)?.progressM ?? 0));
+  return slicePolyline(polyline, clampDistance(startM), clampDistance(endM)).map(({ lat, lon }) => ({
+    lat,
+    lon,
+  }));
 }
 
 export function getDistanceToLineM(line: Coordinate[], position: Coordinate): number {

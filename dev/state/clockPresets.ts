@@ -24,9 +24,9 @@ function getTimeOfDayMs(schedule: Schedule, timeMs: number, hour: number): numbe
   return Math.floor((timeMs + offsetMs) / DAY_MS) * DAY_MS + hour * HOUR_MS - offsetMs;
 }
 
-/** The agency's `hour` on the first `weekday` from today in the sample town, or from a real feed's start. */
+/** The agency's `hour` on the feed's first `weekday`. */
 function getWeekdayTimeMs(schedule: Schedule, weekday: number, hour: number): number {
-  const baseMs = isSampleTown(schedule) ? Date.now() : schedule.getInfo().validity.startMs + DAY_MS;
+  const baseMs = schedule.getInfo().validity.startMs + DAY_MS;
   const noonMs = getTimeOfDayMs(schedule, baseMs, 12);
   const baseWeekday = new Date(noonMs + schedule.getUtcOffsetMs(noonMs)).getUTCDay();
   return getTimeOfDayMs(schedule, noonMs + ((weekday - baseWeekday + 7) % 7) * DAY_MS, hour);

@@ -78,7 +78,7 @@ test('wait until tomorrow', async ({ app, page }) => {
 test('wait after the last bus of the schedule', async ({ app, page }) => {
   await app.fixClock('2099-12-31T20:00:00-08:00');
   await startRideOnRoute(page, { routeId: '22' });
-  await app.expectText('No bus is coming');
+  await app.expectText('No more buses today');
   await captureStep(app, page, 'ride-no-bus');
 });
 

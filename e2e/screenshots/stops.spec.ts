@@ -27,7 +27,7 @@ for (const [name, switches, text] of [
 test('locating', async ({ app }) => {
   await app.stallCurrentFix();
   await app.openTab('Nearby Stops');
-  await app.expectText('Looking for stops near you');
+  await app.expectText('Finding stops near you');
   await app.captureScreen('stops-locating');
 });
 

@@ -11,6 +11,7 @@ type InstructionContext = {
   trip: SavedTrip;
   phase: RidePhase;
   stopsLeft: number;
+  hasSkippedBell: boolean;
   nextStopName: string | null;
   checkpoint: Checkpoint | null;
   /** The number and the words on the sign of the bus to wait for. */
@@ -19,6 +20,7 @@ type InstructionContext = {
   minutesLeft: number | null;
   otherBus: OtherBus | null;
   hasSkippedLateBus: boolean;
+  isServiceOver: boolean;
 };
 
 type Instruction = {
@@ -29,6 +31,10 @@ type Instruction = {
   getText(context: InstructionContext): InstructionText;
 };
 
+function joinLines(lines: string[]): string {
+  return lines.filter((line) => line !== '').join('\n');
+}
+
 function joinSentences(lines: string[]): string {
   return lines
     .filter((line) => line !== '')
@@ -36,8 +42,10 @@ function joinSentences(lines: string[]): string {
     .join(' ');
 }
 
-function createText(title: string, detail: string, ...spokenExtras: string[]): InstructionText {
-  return { title, detail, speech: joinSentences([title, ...detail.split('\n'), ...spokenExtras]) };
+/** The screen shows `extraLines` in its own way, so they join only the notification and the speech. */
+function createText(title: string, detail: string, ...extraLines: string[]): InstructionText {
+  const notificationBody = joinLines([detail, ...extraLines]);
+  return { title, detail, notificationBody, speech: joinSentences([title, ...notificationBody.split('\n')]) };
 }
 
 function describeBoardStop({ trip }: InstructionContext): string {
@@ -61,14 +69,16 @@ function describeCountdown({ minutesLeft }: InstructionContext): string {
 }
 
 function createWaitText(context: InstructionContext): InstructionText {
-  return createText(
+  if (context.isServiceOver) return createText('No more buses today', 'Press Help.');
+  const text = createText(
     `Wait for bus ${context.busNumber}`,
     describeBoardStop(context),
     describeSign(context),
-    describeCountdown(context),
     describeOtherBus(context),
     context.hasSkippedLateBus ? 'This is the next bus. If you are worried, tap Help' : '',
   );
+  // Only spoken, because it would go out of date in a notification.
+  return { ...text, speech: joinSentences([text.speech, describeCountdown(context)]) };
 }
 
 export function formatStopsLeft(stopsLeft: number): string {
@@ -111,6 +121,7 @@ export const INSTRUCTIONS = {
     getText: (context) => ({
       title: `Get on bus ${context.busNumber}`,
       detail: 'when you see this sign',
+      notificationBody: joinLines([describeSign(context), describeOtherBus(context)]),
       speech: joinSentences([
         `Get on bus ${context.busNumber} when you see it`,
         describeSign(context),
@@ -161,7 +172,9 @@ export const INSTRUCTIONS = {
     icon: 'walk',
     gradient: 'raspberry',
     signal: 'getOff',
-    getText: () => createText('Get off now', 'Wait for the doors to open.'),
+    // Without a bell the bus would not stop.
+    getText: ({ hasSkippedBell }) =>
+      createText('Get off now', `${hasSkippedBell ? 'Ring the bell.\n' : ''}Wait for the doors to open.`),
   },
   // The rider can still be aboard, and the doors are open now.
   arrived: {
@@ -178,7 +191,7 @@ export const INSTRUCTIONS = {
     getText: ({ trip }) =>
       trip.arrivalInstruction
         ? createText(trip.arrivalInstruction, 'Your bus ride is done.')
-        : createText('Your trip is done', 'Goodbye.'),
+        : createText('Your trip is done', 'You are off the bus.'),
   },
   missedStop: {
     icon: 'alert-circle',

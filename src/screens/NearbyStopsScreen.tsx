@@ -26,7 +26,7 @@ export function NearbyStopsScreen() {
           {result ? (
             <NearbyProblemCard problem={result.status} onRetry={locateAgain} />
           ) : (
-            <StateCard icon="locate" title="Looking for stops near you" isLoading />
+            <StateCard icon="locate" title="Finding stops near you" isLoading />
           )}
         </ScrollContent>
       )}

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { PressGuardOverlay } from '../components/Common/PressGuardOverlay';
 import { ReturnTripOffer } from '../components/TripEditor/ReturnTripOffer';
 import { TripEditor } from '../components/TripEditor/TripEditor';
 import { useTrip, useTrips } from '../hooks/useAppData';
@@ -48,11 +49,14 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
 
   if (offeredTrip && !outboundTrip) {
     return (
-      <ReturnTripOffer
-        trip={offeredTrip}
-        onAccept={() => navigation.setParams({ outboundTripId: offeredTrip.id })}
-        onDecline={openTripsTab}
-      />
+      <>
+        <ReturnTripOffer
+          trip={offeredTrip}
+          onAccept={() => navigation.setParams({ outboundTripId: offeredTrip.id })}
+          onDecline={openTripsTab}
+        />
+        <PressGuardOverlay />
+      </>
     );
   }
   return <TripEditor trip={trip} outboundTrip={outboundTrip} onSaved={handleSaved} />;

@@ -80,6 +80,8 @@ export type RideStatus = {
   nextStop: Stop | null;
   /** Set while `instructionKind` is `checkpoint`. */
   checkpointId: string | null;
+  /** True when "Get off now" has come with no bell before it. */
+  hasSkippedBell: boolean;
   canUndoBoarding: boolean;
   /** Set once the ride has ended. The engine then ignores every input. */
   outcome: RideOutcome | null;

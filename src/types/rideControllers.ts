@@ -13,6 +13,8 @@ export type BusWait = {
   otherBus: OtherBus | null;
   /** True once an earlier bus has been 10 minutes late and `departure` is the one after it. */
   hasSkippedLateBus: boolean;
+  /** True when the last bus of the day has gone, so that waiting would strand the rider. */
+  isServiceOver: boolean;
   isLiveDataMissing: boolean;
   isScheduleExpired: boolean;
 };
@@ -23,7 +25,8 @@ export type LocationProblem = 'locationOff' | 'locationDenied' | 'locationApprox
 export type RideWarning =
   LocationProblem | 'trackingFailed' | 'lowBattery' | 'keepAppOpen' | 'notificationsOff' | 'saveFailed';
 
-export type InstructionText = { title: string; detail: string; speech: string };
+/** `notificationBody` also holds what the screen shows beside `detail`, such as the bus's sign. */
+export type InstructionText = { title: string; detail: string; notificationBody: string; speech: string };
 
 /** What the Ride screen renders, for a real ride or a practice. A field keeps its identity while equal. */
 export type RideView = {

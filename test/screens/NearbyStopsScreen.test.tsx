@@ -29,7 +29,7 @@ describe('position', () => {
     const services = createServices();
     services.locationSource.shouldStallCurrentFix = true;
     await openNearbyStops(services);
-    expect(screen.getByText('Looking for stops near you')).toBeOnTheScreen();
+    expect(screen.getByText('Finding stops near you')).toBeOnTheScreen();
   });
 
   it('lists stops after a successful retry', async () => {

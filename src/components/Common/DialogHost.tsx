@@ -7,7 +7,10 @@ import { closeDialog, useDialogStore } from '../../stores/dialogStore';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { PressGuardOverlay } from './PressGuardOverlay';
 import { ScrollContent } from './ScrollContent';
+
+const DIALOG_MAX_WIDTH = 440;
 
 /** Shows the dialog that `requestConfirmation` or `showMessage` opened. */
 export function DialogHost() {
@@ -53,6 +56,7 @@ export function DialogHost() {
             </View>
           </Card>
         </ScrollContent>
+        <PressGuardOverlay contentKey={dialog.title} />
       </View>
     </Modal>
   );
@@ -60,6 +64,12 @@ export function DialogHost() {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  card: { padding: spacing.xl, borderRadius: radii.sheet },
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: DIALOG_MAX_WIDTH,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+  },
   buttons: { gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -2,11 +2,8 @@ import { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bott
 import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { useIsPressGuarded } from '../../hooks/useIsPressGuarded';
 
 export function HelpBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
-  // The second press of a double tap on Help lands here.
-  const isPressGuarded = useIsPressGuarded('backdrop');
   return (
     <BottomSheetBackdrop
       {...backdropProps}
@@ -16,7 +13,6 @@ export function HelpBackdrop({ style, ...backdropProps }: BottomSheetBackdropPro
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
-      pressBehavior={isPressGuarded ? 'none' : 'close'}
       style={[style, styles.backdrop]}
     />
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCloseOnUrgentInstruction } from '../../hooks/Help/useCloseOnUrgentInstruction';
 import { closeHelp, useHelpStore } from '../../stores/helpStore';
+import { PressGuardOverlay } from '../Common/PressGuardOverlay';
 import { HelpFallback } from './HelpFallback';
 import { HelpViews } from './HelpViews';
 
@@ -20,6 +21,7 @@ export function HelpHost() {
       <ErrorBoundary FallbackComponent={HelpFallback}>
         <HelpViews />
       </ErrorBoundary>
+      <PressGuardOverlay />
     </View>
   );
 }

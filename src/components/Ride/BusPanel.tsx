@@ -12,9 +12,15 @@ import { Notice } from '../Common/Notice';
 import { BusSign } from './BusSign';
 import { Countdown } from './Countdown';
 
-function describeWaitProblem({ isScheduleExpired, departure, hasSkippedLateBus }: BusWait): string | null {
+function describeWaitProblem({
+  isScheduleExpired,
+  departure,
+  isServiceOver,
+  hasSkippedLateBus,
+}: BusWait): string | null {
   if (isScheduleExpired) return 'We do not have bus times. We will still tell you when to get off.';
-  if (!departure) return 'No bus is coming. Press Help.';
+  if (!departure) return 'This bus does not come this week.';
+  if (isServiceOver) return 'The next bus is on another day.';
   return hasSkippedLateBus ? 'Your bus did not come. This is the next one.' : null;
 }
 

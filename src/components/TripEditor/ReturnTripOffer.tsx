@@ -38,7 +38,7 @@ export function ReturnTripOffer({ trip, onAccept, onDecline }: ReturnTripOfferPr
         <Card>
           <SectionTitle
             icon="home"
-            title="Add the way home?"
+            title="Add the trip home?"
             hint={returnLeg ? 'This bus goes back. You can change it before you save.' : undefined}
           />
           {returnLeg ? (

@@ -11,6 +11,7 @@ import {
 } from '../../controllers/TripEditor/checkpointOrder';
 import type { EditorNotice } from '../../controllers/TripEditor/editorStart';
 import type { EditorStep } from '../../controllers/TripEditor/editorSteps';
+import { hasShortLastSegment } from '../../controllers/TripEditor/legRoute';
 import { useLegRoute } from '../../hooks/TripEditor/useLegRoute';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { requestConfirmation, showMessage } from '../../stores/dialogStore';
@@ -33,6 +34,10 @@ const OFF_ROUTE_NOTICE = {
 const OUT_OF_ORDER_NOTICE = {
   title: 'The ride would skip a checkpoint',
   message: 'The bus passes these checkpoints in a different order.',
+};
+const SHORT_SEGMENT_NOTICE = {
+  title: 'The last two stops are very close',
+  message: 'The bell alert may come late. Choose another stop, or practice showing the driver card.',
 };
 const SORT_LABEL = 'Sort by route';
 const DRAGGED_ROW_SCALE = 1.03;
@@ -88,6 +93,7 @@ export function ReviewStep({
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={contentStyles.padded}>
         {notice && <Notice {...notice} isAnnounced />}
         <TripSummary name={name} leg={leg} stopCount={stops.length - 1} onChangeStep={onChangeStep} />
+        {hasShortLastSegment(stops) && <Notice {...SHORT_SEGMENT_NOTICE} icon="notifications" />}
         <SectionTitle
           icon="eye"
           title="Checkpoints"

@@ -31,6 +31,7 @@ function createExampleWait(trip: SavedTrip, headsign: string, minutesLeft: numbe
     minutesLeft,
     otherBus: null,
     hasSkippedLateBus: false,
+    isServiceOver: false,
     isLiveDataMissing: false,
     isScheduleExpired: false,
   };
@@ -87,6 +88,7 @@ export function createPracticeSteps(
       stopCount,
       nextStop: stops[stopCount - step.stopsLeft] ?? trip.alightStop,
       checkpointId: null,
+      hasSkippedBell: false,
       canUndoBoarding: false,
       outcome: null,
       ...step,

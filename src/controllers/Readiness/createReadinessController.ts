@@ -1,20 +1,16 @@
-import { LONG_WAIT_MS, READINESS_TIMEOUT_MS } from '../../constants/rideTiming';
+import { READINESS_TIMEOUT_MS } from '../../constants/rideTiming';
 import type { TripController } from '../../types/dataControllers';
 import type { SavedTrip } from '../../types/records';
 import type { ReadinessController, ReadinessProblem } from '../../types/rideControllers';
 import type { AppServices } from '../../types/services';
 import type { Departure } from '../../types/transit';
 import { findCurrentFix, getLocationProblem } from '../Location/locationAccess';
+import { hasBusToday, isLongWait } from '../Ride/busWait';
 import { queryService } from '../Ride/callService';
 import { isBatteryLow } from '../Ride/createDeviceMonitor';
 import { getDepartureTimeMs } from '../Transit/formatTransit';
 import { getScheduleValidity } from '../Transit/scheduleValidity';
-import {
-  doesLegMatchSchedule,
-  getLastLegDeparture,
-  getLegDurationMs,
-  getNextLegDeparture,
-} from '../Transit/tripLegs';
+import { doesLegMatchSchedule, getLegDurationMs, getNextLegDeparture } from '../Transit/tripLegs';
 import { getServiceDate } from '../Transit/tripRef';
 
 export function createReadinessController(services: AppServices, trips: TripController): ReadinessController {
@@ -25,9 +21,9 @@ export function createReadinessController(services: AppServices, trips: TripCont
     nextDeparture: Departure | null,
     nowMs: number,
   ): ReadinessProblem | null {
-    if (nextDeparture && getDepartureTimeMs(nextDeparture) - nowMs <= LONG_WAIT_MS) return null;
-    const hasBusToday = nextDeparture && getLastLegDeparture(schedule, trip, nowMs);
-    return hasBusToday ? { kind: 'longWait', nextDeparture } : { kind: 'noMoreBuses', nextDeparture };
+    if (!nextDeparture || !hasBusToday(schedule, trip, nextDeparture, nowMs))
+      return { kind: 'noMoreBuses', nextDeparture };
+    return isLongWait(nextDeparture, nowMs) ? { kind: 'longWait', nextDeparture } : null;
   }
 
   /** True unless the saved return trip has no bus left on the service day of `departure`. */
@@ -39,7 +35,7 @@ export function createReadinessController(services: AppServices, trips: TripCont
     return (
       busHome !== null &&
       (getServiceDate(busHome.tripRef) <= getServiceDate(departure.tripRef) ||
-        getDepartureTimeMs(busHome) - arrivalMs <= LONG_WAIT_MS)
+        !isLongWait(busHome, arrivalMs))
     );
   }
 

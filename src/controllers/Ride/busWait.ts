@@ -3,12 +3,13 @@ import {
   BUS_DUE_MARGIN_MS,
   DEPARTURE_WINDOW_MS,
   LATE_BUS_LIMIT_MS,
+  LONG_WAIT_MS,
 } from '../../constants/rideTiming';
 import type { Departure, Schedule, TripLeg } from '../../types/transit';
 import { compareDepartures, getDepartureTimeMs } from '../Transit/formatTransit';
-import { findLegPatterns, getLegDepartures } from '../Transit/tripLegs';
+import { findLegPatterns, getLastLegDeparture, getLegDepartures } from '../Transit/tripLegs';
 
-/** Live departures by `getDepartureKey`. Null marks a bus that has left early or is cancelled. */
+/** Live departures by `getDepartureKey`. Null marks a bus that has left early or is canceled. */
 export type Predictions = ReadonlyMap<string, Departure | null>;
 
 /** A loop can serve one stop twice under the same `tripRef`. */
@@ -20,6 +21,21 @@ function getDepartureKey({ tripRef, scheduledAt }: Departure): string {
 export function getUsualHeadsign(schedule: Schedule, leg: TripLeg): string {
   const [legPattern] = findLegPatterns(schedule, leg);
   return legPattern?.pattern.stops[legPattern.boardIndex]?.headsign ?? '';
+}
+
+export function isLongWait(departure: Departure, nowMs: number): boolean {
+  return getDepartureTimeMs(departure) - nowMs > LONG_WAIT_MS;
+}
+
+/** A bus within the hour counts, even if it belongs to the next service day. */
+export function hasBusToday(
+  schedule: Schedule,
+  leg: TripLeg,
+  nextDeparture: Departure | null,
+  nowMs: number,
+): boolean {
+  if (!nextDeparture) return false;
+  return !isLongWait(nextDeparture, nowMs) || getLastLegDeparture(schedule, leg, nowMs) !== null;
 }
 
 /** The leg's buses around the span from `startMs` to `endMs`, with predicted times where there are any. */
@@ -68,13 +84,17 @@ export function selectBus(
   readyAtMs: number,
   nowMs: number,
 ): { departure: Departure | null; hasSkippedLateBus: boolean } {
-  const catchable = departures.filter((departure) => getDepartureTimeMs(departure) >= readyAtMs);
-  const expected = catchable.filter((departure) => nowMs - getDepartureTimeMs(departure) < LATE_BUS_LIMIT_MS);
+  const catchableDepartures = departures.filter((departure) => getDepartureTimeMs(departure) >= readyAtMs);
+  const expectedDepartures = catchableDepartures.filter(
+    (departure) => nowMs - getDepartureTimeMs(departure) < LATE_BUS_LIMIT_MS,
+  );
   // On a frequent route, the bus that is due now replaces one that is late.
-  const due = expected.filter((departure) => getDepartureTimeMs(departure) - nowMs <= BUS_DUE_MARGIN_MS);
+  const dueDepartures = expectedDepartures.filter(
+    (departure) => getDepartureTimeMs(departure) - nowMs <= BUS_DUE_MARGIN_MS,
+  );
   return {
-    departure: due.at(-1) ?? expected[0] ?? null,
-    hasSkippedLateBus: expected.length < catchable.length,
+    departure: dueDepartures.at(-1) ?? expectedDepartures[0] ?? null,
+    hasSkippedLateBus: expectedDepartures.length < catchableDepartures.length,
   };
 }
 

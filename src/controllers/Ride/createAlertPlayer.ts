@@ -38,6 +38,6 @@ export function createAlertPlayer({ soundPlayer, vibrator, speaker }: AppService
     playAlert(signal: AlertSignal, speech: string, isVoiceOn: () => boolean): void {
       playback = playSignalAndSpeech(signal, speech, isVoiceOn);
     },
-    waitForPlayback: () => playback,
+    waitForAlert: () => playback,
   };
 }

@@ -15,6 +15,7 @@ import { getScheduleValidity } from '../Transit/scheduleValidity';
 import { findOtherBus, getNextLegDeparture } from '../Transit/tripLegs';
 import {
   findBoardedBus,
+  hasBusToday,
   listExpectedDepartures,
   mergePredictions,
   type Predictions,
@@ -80,6 +81,7 @@ export function createBusMonitor(services: AppServices, leg: TripLeg, listeners:
         endMs: nowMs + DEPARTURE_WINDOW_MS,
       }),
       hasSkippedLateBus: bus.hasSkippedLateBus,
+      isServiceOver: !isScheduleExpired && !hasBusToday(schedule, leg, departure, nowMs),
       isLiveDataMissing: hasFeedFailed || !network.isOnline(),
       isScheduleExpired,
     };

@@ -136,7 +136,7 @@ export function createRideController(
       runIgnoringErrors(() => runOnSession((current) => current?.processFixes(fixes) ?? stopStrayTracking())),
     performAction: (action) => runOnSession((current) => current?.performAction(action)),
     recordEvent: (event) => runOnSession((current) => current?.recordEvent(event)),
-    waitForAlert: alertPlayer.waitForPlayback,
+    waitForAlert: alertPlayer.waitForAlert,
     getLastFix: () => session?.getLastFix() ?? null,
 
     closeRide: () =>

@@ -14,7 +14,7 @@ export function createRideNotifier(notifier: Notifier) {
 
   async function updateProgress({ status, instruction }: RideView): Promise<void> {
     const hasCount = KINDS_WITH_COUNT.includes(status.instructionKind);
-    const body = hasCount ? formatStopsLeft(status.stopsLeft) : instruction.detail;
+    const body = hasCount ? formatStopsLeft(status.stopsLeft) : instruction.notificationBody;
     const text = `${instruction.title}\n${body}`;
     if (text === progressText) return;
     progressText = text;

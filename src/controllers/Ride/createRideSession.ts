@@ -130,7 +130,8 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
     alertPlayer.playAlert(signal, text.speech, options.isVoiceOn);
     // Clearing first removes the progress notification and leaves the last alert visible.
     if (hasEnded()) await callService(() => notifier.cancelAllNotifications());
-    if (!isStopped) await callService(() => notifier.sendNotification(signal, text.title, text.detail));
+    if (!isStopped)
+      await callService(() => notifier.sendNotification(signal, text.title, text.notificationBody));
   }
 
   /** The write comes first, so that a restart cannot repeat the alert. */
@@ -172,7 +173,7 @@ export function createRideSession(initialRide: ActiveRide, options: RideSessionO
     if (hasEnded()) {
       // iOS can suspend the app once tracking stops, so the last alert goes first.
       await Promise.all(effects);
-      await alertPlayer.waitForPlayback();
+      await alertPlayer.waitForAlert();
       if (!isStopped) await stopActivity();
     } else {
       pollServices(nowMs);

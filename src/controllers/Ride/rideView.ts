@@ -14,12 +14,14 @@ export function getInstructionText(
     trip,
     phase: status.phase,
     stopsLeft: status.stopsLeft,
+    hasSkippedBell: status.hasSkippedBell,
     nextStopName: status.nextStop?.name ?? null,
     checkpoint: trip.checkpoints.find(({ id }) => id === status.checkpointId) ?? null,
     busNumber: sign.number,
     busDestination: sign.destination,
     minutesLeft: busWait?.minutesLeft ?? null,
     otherBus: busWait?.otherBus ?? null,
+    isServiceOver: busWait?.isServiceOver ?? false,
     hasSkippedLateBus: busWait?.hasSkippedLateBus ?? false,
   });
 }

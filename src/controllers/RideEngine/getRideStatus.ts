@@ -39,6 +39,7 @@ export function getRideStatus(plan: RidePlan, state: RideState, nowMs: number): 
     stopCount: pattern.intermediateStops.length + 1,
     nextStop: findNextStop(pattern, state),
     checkpointId: instructionKind === 'checkpoint' ? (journey.checkpointCard?.checkpointId ?? null) : null,
+    hasSkippedBell: phase === 'alight' && journey.ringBellMs === null,
     canUndoBoarding: canUndoBoarding(state, nowMs),
     outcome,
   };

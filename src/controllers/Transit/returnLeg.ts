@@ -50,7 +50,7 @@ function listCandidates(schedule: Schedule, outboundLeg: TripLeg): Candidate[] {
     const createCandidate = () => ({ leg, walkM, durationS: getRideDurationS(ride), tripCount: 0 });
     getOrCreate(candidates, JSON.stringify(leg), createCandidate).tripCount += pattern.tripCount;
   }
-  // A ride that needs as much walking as going back on foot is no use, and may even lead away from home.
+  // A ride that needs as much walking as the direct distance saves nothing, and can lead the wrong way.
   const directWalkM = getDistanceM(outboundLeg.alightStop, outboundLeg.boardStop);
   return [...candidates.values()].filter(({ walkM }) => walkM < directWalkM);
 }

@@ -13,6 +13,9 @@ export type LegRoute = {
   stops: Stop[];
 };
 
+/** About the margin for passing a stop, plus the distance that a driver needs after the bell. */
+const MIN_BELL_SEGMENT_M = 150;
+
 export function createLegRoute(schedule: Schedule, leg: TripLeg): LegRoute {
   const [legPattern] = findLegPatterns(schedule, leg);
   if (!legPattern) {
@@ -28,6 +31,12 @@ export function createLegRoute(schedule: Schedule, leg: TripLeg): LegRoute {
     lineBeforeBell: bellIndex > boardIndex ? getLegLine({ ...legShape, alightIndex: bellIndex }) : null,
     stops: stops.slice(boardIndex, alightIndex + 1),
   };
+}
+
+/** Whether the last two stops are so close that the bell alert can come too late. */
+export function hasShortLastSegment(stops: Stop[]): boolean {
+  const [previousStop, alightStop] = stops.slice(-2);
+  return Boolean(previousStop && alightStop && getDistanceM(previousStop, alightStop) < MIN_BELL_SEGMENT_M);
 }
 
 export function findNearestStop({ stops }: LegRoute, position: Coordinate): Stop {

@@ -6,8 +6,8 @@ import { useSchedule, useTrips } from '../useAppData';
 import { useNowMs } from '../useNowMs';
 import { useRideView } from './useRideView';
 
-/** Null without a usable return trip or timetable. `clockTime` is null when no bus is left today. */
-export function useLastBusHome(): { clockTime: string | null } | null {
+/** Says when the last bus home leaves. Null without a usable return trip or timetable. */
+export function useLastBusHome(): string | null {
   const schedule = useSchedule();
   const nowMs = useNowMs(MINUTE_MS);
   const tripId = useRideView(({ trip }) => trip.id);
@@ -16,9 +16,9 @@ export function useLastBusHome(): { clockTime: string | null } | null {
   if (getScheduleValidity(schedule, nowMs) === 'expired') return null;
 
   const departure = getLastLegDeparture(schedule, returnTrip, nowMs);
-  if (!departure) return { clockTime: null };
+  if (!departure) return 'There are no more buses home today. Press Help.';
   const timeMs = getDepartureTimeMs(departure);
   const clockTime = formatClockTime(schedule, timeMs);
   const isAfterMidnight = formatDayName(schedule, timeMs, nowMs) !== null;
-  return { clockTime: isAfterMidnight ? `${clockTime} tonight` : clockTime };
+  return `The last bus home leaves ${isAfterMidnight ? 'after midnight, ' : ''}at ${clockTime}.`;
 }

@@ -14,8 +14,7 @@ export function useStepActions(
   const canUndoBoarding = useRideView(({ status }) => status.canUndoBoarding);
   const isSignalWeak = useRideView(({ status }) => status.isSignalWeak);
   const isBusMissing = useRideView(
-    ({ busWait }) =>
-      busWait !== null && !busWait.isScheduleExpired && (busWait.hasSkippedLateBus || !busWait.departure),
+    ({ busWait }) => busWait !== null && (busWait.hasSkippedLateBus || busWait.isServiceOver),
   );
 
   return getStepActions(

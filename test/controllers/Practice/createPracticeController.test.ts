@@ -86,7 +86,7 @@ describe('practice', () => {
     const { practice, speaker, collectRemainingViews } = await startPractice({ settings: { voice: false } });
     await collectRemainingViews();
     practice.repeatInstruction();
-    expect(speaker.spokenTexts).toEqual(['Your trip is done. Goodbye.']);
+    expect(speaker.spokenTexts).toEqual(['Your trip is done. You are off the bus.']);
   });
 
   it.each([

@@ -1,4 +1,4 @@
-import { getNextLegDeparture } from '../../../src/controllers/Transit/tripLegs';
+import { getLastLegDeparture, getNextLegDeparture } from '../../../src/controllers/Transit/tripLegs';
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time';
 import { createPendingPromise } from '../../builders/createPendingPromise';
 import { createRideHarness } from '../../harness/createRideHarness';
@@ -30,6 +30,24 @@ function predictDelay({ transitFeed, schedule }, delayMinutes) {
 }
 
 describe('with the timetable', () => {
+  it('puts the sign in the "Get on" notification', async () => {
+    const harness = await createWaitHarness(0.5);
+    await harness.startAtStop();
+    expect(harness.listAlerts().at(-1)).toMatchObject({
+      title: 'Get on bus 14',
+      body: 'The sign says 14 Quarry Park',
+    });
+  });
+
+  it('stops telling the rider to wait when the last bus of the day never comes', async () => {
+    const harness = await createRideHarness({ leg: { routeId: '22' } });
+    const lastBus = getLastLegDeparture(harness.schedule, harness.trip, Date.now());
+    jest.setSystemTime(Date.parse(lastBus.scheduledAt) - 2 * MINUTE_MS);
+    await harness.startAtStop();
+    await harness.playStationaryFixes(13 * 60);
+    expect(harness.listAlertTitles().at(-1)).toBe('No more buses today');
+  });
+
   it('counts down whole minutes to the next bus', async () => {
     const harness = await createWaitHarness(4.5);
     await harness.startAtStop();

@@ -231,3 +231,13 @@ describe('slow services', () => {
     expect(harness.countAlerts(BELL)).toBe(1);
   });
 });
+
+it('says to ring the bell with "Get off now" when a signal gap hid the bell', async () => {
+  const harness = await createRideHarness();
+  await harness.boardBus();
+  await harness.playFixes(harness.path.buildDriveFixes(200, harness.path.lengthM - 30).slice(-1));
+  expect(harness.listAlerts().at(-1)).toMatchObject({
+    title: 'Get off now',
+    body: 'Ring the bell.\nWait for the doors to open.',
+  });
+});

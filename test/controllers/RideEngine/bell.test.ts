@@ -1,26 +1,26 @@
 import { createCoordinate, createLegShape, createStraightLeg, createWaitingRide } from './rideFixtures';
 
 describe('the bell', () => {
-  test.each([1, 5, 15])('comes in order with a fix every %i s', (intervalS) => {
+  it.each([1, 5, 15])('comes in order with a fix every %i s', (intervalS) => {
     const ride = createWaitingRide({ intervalS, warnStops: 2 }).driveTo(2000).standFor(15);
     expect(ride.alertKinds).toEqual(['atStop', 'boarded', 'bellWarning', 'ringBell', 'alight', 'arrived']);
   });
 
-  test('comes in order when fixes arrive faster than intervalS', () => {
+  it('comes in order when fixes arrive faster than intervalS', () => {
     const ride = createWaitingRide({ intervalS: 15, fixIntervalS: 1 }).driveTo(2000).standFor(5);
     expect(ride.alertKinds).toEqual(['atStop', 'boarded', 'ringBell', 'alight', 'arrived']);
   });
 
-  test('counts down the stops', () => {
+  it('counts down the stops', () => {
     const ride = createWaitingRide();
     expect([200, 700, 1200, 1700].map((x) => ride.driveTo(x).status.stopsLeft)).toEqual([4, 3, 2, 1]);
   });
 
-  test('does not bring back a passed stop when the position drifts', () => {
+  it('does not bring back a passed stop when the position drifts', () => {
     expect(createWaitingRide().driveTo(530).driveTo(510, 0, 1).status.stopsLeft).toBe(3);
   });
 
-  test.each([
+  it.each([
     [2, 1050],
     [3, 550],
   ])('with warnStops %i, warns once at %i m', (warnStops, expectedX) => {
@@ -28,27 +28,27 @@ describe('the bell', () => {
     expect(ride.findAlerts('bellWarning')).toMatchObject([{ x: expect.closeTo(expectedX) }]);
   });
 
-  test('rings at the first fix clear of the previous stop', () => {
+  it('rings at the first fix clear of the previous stop', () => {
     const ride = createWaitingRide({ intervalS: 1 }).driveTo(2000);
     expect(ride.findAlerts('ringBell')).toMatchObject([{ x: expect.closeTo(1520) }]);
   });
 
-  test('waits for a bus that pulls in just beyond the previous stop', () => {
+  it('waits for a bus that pulls in just beyond the previous stop', () => {
     const ride = createWaitingRide().driveTo(1500).driveTo(1530, 0, 4).standFor(60);
     expect(ride.status.instructionKind).toBe('stayOnBus');
   });
 
-  test('waits when the position of a bus that stands at the previous stop drifts ahead', () => {
+  it('waits when the position of a bus that stands at the previous stop drifts ahead', () => {
     const ride = createWaitingRide().driveTo(1500).standFor(10);
     expect(ride.sendFix({ ...createCoordinate(1565), accuracyM: 20 }).findAlerts('ringBell')).toEqual([]);
   });
 
-  test('waits for a bus that is still braking for the previous stop', () => {
+  it('waits for a bus that is still braking for the previous stop', () => {
     const ride = createWaitingRide().driveTo(1490).driveTo(1525, 0, 7);
     expect(ride.findAlerts('ringBell')).toEqual([]);
   });
 
-  test('needs more distance from an inaccurate fix', () => {
+  it('needs more distance from an inaccurate fix', () => {
     const ride = createWaitingRide().driveTo(1500);
     ride.fixOverrides = { accuracyM: 45 };
     expect(ride.driveTo(1550).findAlerts('ringBell')).toEqual([]);
@@ -56,38 +56,38 @@ describe('the bell', () => {
 });
 
 describe('getting off', () => {
-  test("is announced within 80 m of the rider's stop", () => {
+  it("is announced within 80 m of the rider's stop", () => {
     const ride = createWaitingRide({ intervalS: 1 }).driveTo(5).driveTo(2000);
     expect(ride.findAlerts('alight')).toMatchObject([{ x: expect.closeTo(1925) }]);
   });
 
-  test('is not announced at a previous stop that is within 80 m', () => {
+  it('is not announced at a previous stop that is within 80 m', () => {
     const ride = createWaitingRide({ patterns: [createStraightLeg([0, 940, 1000])] })
       .driveTo(940)
       .standFor(30);
     expect(ride.status.instructionKind).toBe('stayOnBus');
   });
 
-  test('is announced where the previous stop is too close to count as passed', () => {
+  it('is announced where the previous stop is too close to count as passed', () => {
     const ride = createWaitingRide({ patterns: [createStraightLeg([0, 985, 1000])] })
       .driveTo(1000)
       .standFor(10);
     expect(ride.status.instructionKind).toBe('arrived');
   });
 
-  test('leaves time to hear the bell', () => {
+  it('leaves time to hear the bell', () => {
     const ride = createWaitingRide({ patterns: [createStraightLeg([0, 910, 1000])], intervalS: 1 }).driveTo(
       1000,
     );
     expect(ride.findAlerts('alight')[0].timeMs - ride.findAlerts('ringBell')[0].timeMs).toBe(4000);
   });
 
-  test('is announced when a detour ends at the stop', () => {
+  it('is announced when a detour ends at the stop', () => {
     const ride = createWaitingRide().driveTo(1200).driveTo(1200, 150).driveTo(2000, 150).driveTo(2000, 0);
     expect(ride.standFor(10).status.instructionKind).toBe('arrived');
   });
 
-  test('is announced when the bus leaves out a turning loop', () => {
+  it('is announced when the bus leaves out a turning loop', () => {
     const points = [[0], [1000], [1100], [1100, 45], [1000, 45]];
     const ride = createWaitingRide({ patterns: [createLegShape(points, [[0], [500], [1000, 45]])] });
     expect(ride.driveTo(1000).driveTo(1000, 45).standFor(10).status.instructionKind).toBe('arrived');
@@ -95,30 +95,30 @@ describe('getting off', () => {
 });
 
 describe('vehicle status', () => {
-  test("announces getting off when the vehicle is stopped at the rider's stop", () => {
+  it("announces getting off when the vehicle is stopped at the rider's stop", () => {
     expect(createWaitingRide().driveTo(1800).reportVehicleStop('2000,0').status.instructionKind).toBe(
       'getOff',
     );
   });
 
-  test('stands in for lost fixes', () => {
+  it('stands in for lost fixes', () => {
     const ride = createWaitingRide().driveTo(1200).sendTick(90).reportVehicleStop('2000,0');
     expect(ride.status.instructionKind).toBe('getOff');
   });
 
-  test('ignores another stop', () => {
+  it('ignores another stop', () => {
     expect(createWaitingRide().driveTo(1800).reportVehicleStop('1500,0').status.instructionKind).toBe(
       'ringBell',
     );
   });
 
-  test('is ignored where fixes contradict it', () => {
+  it('is ignored where fixes contradict it', () => {
     expect(createWaitingRide().driveTo(600).reportVehicleStop('2000,0').status.instructionKind).toBe(
       'stayOnBus',
     );
   });
 
-  test('is ignored while an earlier visit to the stop is ahead', () => {
+  it('is ignored while an earlier visit to the stop is ahead', () => {
     const leg = createLegShape([[0], [2000], [0]], [[0], [1000, 0, 'twice'], [2000], [1000, 0, 'twice']]);
     const ride = createWaitingRide({ patterns: [leg] })
       .driveTo(600)

@@ -1,37 +1,37 @@
 import { createCoordinate, createStraightLeg, createWaitingRide, TestRide } from './rideFixtures';
 
 describe('going to the stop', () => {
-  test('reports the distance to the stop', () => {
+  it('reports the distance to the stop', () => {
     expect(new TestRide({ start: [0, 300] }).standFor(5).status).toMatchObject({
       instructionKind: 'goToStop',
       distanceToBoardStopM: 300,
     });
   });
 
-  test('starts waiting within 40 m of the stop', () => {
+  it('starts waiting within 40 m of the stop', () => {
     const ride = new TestRide({ start: [0, 100] }).walkTo(0, 0);
     expect(ride.alerts).toMatchObject([{ kind: 'atStop', y: expect.closeTo(35) }]);
   });
 
-  test('starts waiting on confirmAtStop', () => {
+  it('starts waiting on confirmAtStop', () => {
     expect(new TestRide().performAction('confirmAtStop').status.instructionKind).toBe('waitForBus');
   });
 
-  test.each([
+  it.each([
     ['before the stop', -900],
     ['past the stop', 1900],
   ])('does not board a car that follows the route from %s', (_, startX) => {
     expect(new TestRide({ start: [startX] }).driveTo(0).standFor(10).alertKinds).toEqual(['atStop']);
   });
 
-  test('starts waiting when a car passes the stop and turns back to it', () => {
+  it('starts waiting when a car passes the stop and turns back to it', () => {
     const ride = new TestRide({ start: [-500] }).driveTo(300).driveTo(0).standFor(10);
     expect(ride.status).toMatchObject({ instructionKind: 'waitForBus', stopsLeft: 4 });
   });
 });
 
 describe('waiting', () => {
-  test.each([
+  it.each([
     [null, 'waitForBus'],
     [61, 'waitForBus'],
     [60, 'getOnBus'],
@@ -43,22 +43,22 @@ describe('waiting', () => {
     expect(ride.status.instructionKind).toBe(expectedKind);
   });
 
-  test('ignores the due time on the way to the stop', () => {
+  it('ignores the due time on the way to the stop', () => {
     expect(new TestRide().sendInput({ type: 'busDue', timeMs: 0, dueMs: 0 }).status.instructionKind).toBe(
       'goToStop',
     );
   });
 
-  test('does not board when the due time passes with no bus', () => {
+  it('does not board when the due time passes with no bus', () => {
     const ride = createWaitingRide().sendInput({ type: 'busDue', timeMs: 0, dueMs: 60_000 }).standFor(300);
     expect(ride.status).toMatchObject({ phase: 'waiting', instructionKind: 'busLate' });
   });
 
-  test('raises nothing during a 20-minute wait', () => {
+  it('raises nothing during a 20-minute wait', () => {
     expect(createWaitingRide().standFor(1200).alertKinds).toEqual(['atStop']);
   });
 
-  test.each([
+  it.each([
     ['along the route', 600, 0],
     ['against the route', -600, 0],
     ['away from the route', 0, 600],
@@ -68,17 +68,17 @@ describe('waiting', () => {
 });
 
 describe('automatic boarding', () => {
-  test('boards once the bus is more than 100 m along the route', () => {
+  it('boards once the bus is more than 100 m along the route', () => {
     const ride = createWaitingRide().driveTo(400, 0, 9);
     expect(ride.findAlerts('boarded')).toMatchObject([{ x: expect.closeTo(135) }]);
   });
 
-  test('boards a bus that leaves early', () => {
+  it('boards a bus that leaves early', () => {
     const ride = createWaitingRide().sendInput({ type: 'busDue', timeMs: 0, dueMs: 600_000 }).driveTo(200);
     expect(ride.status.instructionKind).toBe('stayOnBus');
   });
 
-  test('guides a rider who is never seen at the stop', () => {
+  it('guides a rider who is never seen at the stop', () => {
     expect(new TestRide({ start: [600] }).driveTo(2000).alertKinds).toEqual([
       'boarded',
       'ringBell',
@@ -86,19 +86,19 @@ describe('automatic boarding', () => {
     ]);
   });
 
-  test('boards before 100 m where the bell is due sooner', () => {
+  it('boards before 100 m where the bell is due sooner', () => {
     const ride = createWaitingRide({ patterns: [createStraightLeg([0, 150])] }).driveTo(60, 0, 6);
     expect(ride.alertKinds).toEqual(['atStop', 'boarded', 'ringBell']);
   });
 
-  test('does not board a rider on foot whose position drifts ahead', () => {
+  it('does not board a rider on foot whose position drifts ahead', () => {
     const ride = createWaitingRide().walkTo(39);
     ride.fixOverrides = { accuracyM: 20 };
     ride.walkTo(45.5).sendFix({ ...createCoordinate(115), speedMps: 1.3 });
     expect(ride.sendFix({ ...createCoordinate(120), speedMps: 1.3 }).findAlerts('boarded')).toEqual([]);
   });
 
-  test.each([0, 55])(
+  it.each([0, 55])(
     'guides a rider whose short ride, after %i s of waiting, falls in a signal gap',
     (waitS) => {
       const ride = createWaitingRide({ patterns: [createStraightLeg([0, 400])] });
@@ -109,11 +109,11 @@ describe('automatic boarding', () => {
 });
 
 describe('confirmOnBus', () => {
-  test('boards on the way to the stop', () => {
+  it('boards on the way to the stop', () => {
     expect(new TestRide().performAction('confirmOnBus').status.instructionKind).toBe('stayOnBus');
   });
 
-  test.each([
+  it.each([
     [[0, 400], 1],
     [[0, 400, 800], 3],
   ])('with stops at %j and warnStops %i, announces no bell at the boarding stop', (stopXs, warnStops) => {
@@ -121,37 +121,40 @@ describe('confirmOnBus', () => {
     expect(ride.performAction('confirmOnBus').standFor(120).alertKinds).toEqual(['atStop', 'boarded']);
   });
 
-  test('announces the bell of a one-stop trip once the bus leaves', () => {
+  it('announces the bell of a one-stop trip once the bus leaves', () => {
     const ride = createWaitingRide({ patterns: [createStraightLeg([0, 400])] });
     expect(ride.performAction('confirmOnBus').driveTo(50).status.instructionKind).toBe('ringBell');
   });
 
-  test("announces nothing to a rider on foot beside the rider's stop", () => {
+  it("announces nothing to a rider on foot beside the rider's stop", () => {
     const ride = new TestRide({ start: [1600] }).performAction('confirmOnBus').walkTo(2000).standFor(30);
     expect(ride.alertKinds).toEqual(['boarded']);
   });
 
-  test('guides a rider who taps far from the stop and then rides', () => {
+  it('guides a rider who taps far from the stop and then rides', () => {
     const ride = new TestRide({ start: [0, 500] }).performAction('confirmOnBus').walkTo(0, 0).driveTo(2000);
     expect(ride.alertKinds).toEqual(['boarded', 'ringBell', 'alight']);
   });
 });
 
 describe('confirmNotOnBus', () => {
-  test('returns to waiting without an alert', () => {
-    const ride = createWaitingRide()
-      .performAction('confirmOnBus')
-      .performAction('confirmNotOnBus')
-      .standFor(30);
-    expect([ride.status.phase, ride.alertKinds]).toEqual(['waiting', ['atStop', 'boarded']]);
+  const createUndoneRide = () =>
+    createWaitingRide().performAction('confirmOnBus').performAction('confirmNotOnBus').standFor(30);
+
+  it('returns to waiting', () => {
+    expect(createUndoneRide().status.phase).toBe('waiting');
   });
 
-  test('returns to walking for a rider who never reached the stop', () => {
+  it('raises no further alert', () => {
+    expect(createUndoneRide().alertKinds).toEqual(['atStop', 'boarded']);
+  });
+
+  it('returns to walking for a rider who never reached the stop', () => {
     const ride = new TestRide().performAction('confirmOnBus').performAction('confirmNotOnBus');
     expect(ride.status.phase).toBe('walkingToStop');
   });
 
-  test('leaves the real ride with one bell', () => {
+  it('leaves the real ride with one bell', () => {
     const ride = createWaitingRide()
       .performAction('confirmOnBus')
       .performAction('confirmNotOnBus')
@@ -159,17 +162,17 @@ describe('confirmNotOnBus', () => {
     expect(ride.findAlerts('ringBell')).toHaveLength(1);
   });
 
-  test('does not board the same vehicle again, even after a red light', () => {
+  it('does not board the same vehicle again, even after a red light', () => {
     const ride = createWaitingRide().driveTo(200).performAction('confirmNotOnBus');
     expect(ride.driveTo(600).standFor(60).driveTo(2000).alertKinds).toEqual(['atStop', 'boarded']);
   });
 
-  test('boards the next vehicle from the stop', () => {
+  it('boards the next vehicle from the stop', () => {
     const ride = createWaitingRide().driveTo(200).performAction('confirmNotOnBus').driveTo(0).standFor(10);
     expect(ride.driveTo(300).status.instructionKind).toBe('stayOnBus');
   });
 
-  test('is ignored late in the ride', () => {
+  it('is ignored late in the ride', () => {
     const ride = createWaitingRide().driveTo(1450).performAction('confirmNotOnBus');
     expect(ride.status).toMatchObject({ phase: 'onBoard', canUndoBoarding: false });
   });

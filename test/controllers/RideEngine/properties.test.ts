@@ -76,20 +76,20 @@ function assertProperty(step, checkRide) {
 
 const copyAsJson = (value) => JSON.parse(JSON.stringify(value));
 
-test('alerts come in order and at most once', () => {
+it('alerts come in order and at most once', () => {
   assertProperty(forwardStep, (ride) => {
     const kinds = ride.alertKinds.filter((kind) => kind !== 'checkpoint');
     expect(kinds).toEqual(ALERT_ORDER.filter((kind) => kinds.includes(kind)));
   });
 });
 
-test('the bell never comes before the previous stop', () => {
+it('the bell never comes before the previous stop', () => {
   assertProperty(forwardStep, (ride) => {
     expect(ride.findAlerts('ringBell').filter(({ x }) => x <= 1500)).toEqual([]);
   });
 });
 
-test('no alert follows the end of a ride', () => {
+it('no alert follows the end of a ride', () => {
   assertProperty(anyStep, ({ plan, inputs }) => {
     const endTrip = { type: 'action', timeMs: 0, action: 'endTrip' };
     let state = createRideState(plan, 0);
@@ -102,7 +102,7 @@ test('no alert follows the end of a ride', () => {
   });
 });
 
-test('restoring the stored plan and state at every input changes nothing', () => {
+it('restoring the stored plan and state at every input changes nothing', () => {
   assertProperty(anyStep, (ride) => {
     const plan = ridePlanSchema.parse(copyAsJson(ride.plan));
     let state = createRideState(plan, 0);
@@ -118,7 +118,7 @@ test('restoring the stored plan and state at every input changes nothing', () =>
   });
 });
 
-test('reduceRide does not change the state that it is given', () => {
+it('reduceRide does not change the state that it is given', () => {
   assertProperty(anyStep, ({ plan, inputs }) => {
     inputs.reduce(
       (state, input) => {

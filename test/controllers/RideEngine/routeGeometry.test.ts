@@ -10,7 +10,7 @@ import { createCoordinate, createLegShape, createPlan, STRAIGHT_LEG } from './ri
 const createCheckpoint = (x, y) => ({ id: `${x}`, ...createCoordinate(x, y), radiusM: 50 });
 
 describe('getStopDistancesM', () => {
-  test.each([
+  it.each([
     [
       'a loop that ends where it starts',
       [[0], [300], [300, 400], [0]],
@@ -54,7 +54,7 @@ describe('getStopDistancesM', () => {
   });
 });
 
-test('getLegLine runs from the boarding stop to the alighting stop', () => {
+it('getLegLine runs from the boarding stop to the alighting stop', () => {
   const line = getLegLine(
     createLegShape([[0], [500], [500, 500]], [[0], [200], [500, 100], [500, 500]], 1, 2),
   );
@@ -65,7 +65,7 @@ test('getLegLine runs from the boarding stop to the alighting stop', () => {
 describe('findCheckpointProgressM', () => {
   const legLine = [createCoordinate(0), createCoordinate(1000), createCoordinate(0)];
 
-  test.each([
+  it.each([
     ['where the line enters the radius', 0, 460],
     ['fromM when that is inside the radius', 500, 500],
     ['the next pass after fromM', 600, 1460],
@@ -73,17 +73,17 @@ describe('findCheckpointProgressM', () => {
     expect(findCheckpointProgressM(legLine, createCheckpoint(500, 30), fromM)).toBeCloseTo(expectedM, 1);
   });
 
-  test('returns null when the line never enters the radius', () => {
+  it('returns null when the line never enters the radius', () => {
     expect(findCheckpointProgressM(legLine, createCheckpoint(500, 51))).toBeNull();
   });
 });
 
-test('findSkippedCheckpointIds lists those out of order or off the leg', () => {
+it('findSkippedCheckpointIds lists those out of order or off the leg', () => {
   const checkpoints = [900, 400, 2500, 1200].map((x) => createCheckpoint(x, 0));
   expect(findSkippedCheckpointIds(getLegLine(STRAIGHT_LEG), checkpoints)).toEqual(['400', '2500']);
 });
 
-test.each([
+it.each([
   [[], 'patterns must not be empty'],
   [[{ ...STRAIGHT_LEG, shape: [] }], 'at least 2 distinct points'],
   [[{ ...STRAIGHT_LEG, alightIndex: 0 }], 'boardIndex < alightIndex'],
@@ -92,7 +92,7 @@ test.each([
   expect(() => createPlan({ patterns })).toThrow(expectedMessage);
 });
 
-test('getDistanceM is within 20% between continents', () => {
+it('getDistanceM is within 20% between continents', () => {
   const seattleToLondonM = 7_700_000;
   const distanceM = getDistanceM({ lat: 47.61, lon: -122.33 }, { lat: 51.51, lon: -0.13 });
   expect(Math.abs(distanceM / seattleToLondonM - 1)).toBeLessThan(0.2);

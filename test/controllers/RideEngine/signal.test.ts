@@ -4,17 +4,17 @@ import { createArrivedRide, createCoordinate, createWaitingRide, TestRide } from
 const FULL_RIDE_KINDS = ['atStop', 'boarded', 'ringBell', 'alight', 'arrived'];
 
 describe('weak signal', () => {
-  test('shows after a fix worse than 50 m, which changes nothing else', () => {
+  it('shows after a fix worse than 50 m, which changes nothing else', () => {
     const ride = createWaitingRide().driveTo(1500);
     ride.sendFix({ ...createCoordinate(1560), speedMps: 12, accuracyM: 51 });
     expect(ride.status).toMatchObject({ instructionKind: 'weakSignal', stopsLeft: 2 });
   });
 
-  test('clears at the next accurate fix', () => {
+  it('clears at the next accurate fix', () => {
     expect(createWaitingRide().sendFix({ accuracyM: 80 }).standFor(5).status.isSignalWeak).toBe(false);
   });
 
-  test.each([
+  it.each([
     [5, 15, 'stayOnBus'],
     [5, 16, 'weakSignal'],
     [15, 45, 'stayOnBus'],
@@ -24,18 +24,18 @@ describe('weak signal', () => {
     expect(getInstructionKind(state, timeMs + elapsedS * 1000)).toBe(expectedKind);
   });
 
-  test('is a notice beside the bell', () => {
+  it('is a notice beside the bell', () => {
     const ride = createWaitingRide().driveTo(1600).sendTick(60);
     expect(ride.status).toMatchObject({ instructionKind: 'ringBell', isSignalWeak: true });
   });
 
-  test('leaves the buttons working', () => {
+  it('leaves the buttons working', () => {
     expect(new TestRide().sendTick(60).performAction('confirmOnBus').status.phase).toBe('onBoard');
   });
 });
 
 describe('bad fixes', () => {
-  test.each([
+  it.each([
     ['is out of order', { timeMs: 1000, ...createCoordinate(10) }],
     ['has a negative accuracy', { accuracyM: -1 }],
     ['has no latitude', { lat: NaN }],
@@ -46,35 +46,35 @@ describe('bad fixes', () => {
     expect(ride.sendFix(overrides).state.signal.lastFix).toEqual(lastFix);
   });
 
-  test('a cached fix from before the ride is ignored', () => {
+  it('a cached fix from before the ride is ignored', () => {
     expect(new TestRide().sendFix({ timeMs: -3_600_000 }).status.phase).toBe('walkingToStop');
   });
 
-  test("a jump that stays at the rider's stop for a minute raises nothing", () => {
+  it("a jump that stays at the rider's stop for a minute raises nothing", () => {
     const ride = createWaitingRide().driveTo(200);
     ride.fixOverrides = { ...createCoordinate(2000), accuracyM: 30 };
     expect(ride.standFor(60).alertKinds).toEqual(['atStop', 'boarded']);
   });
 
-  test('a small jump off the route just before the stop does not lose the arrival', () => {
+  it('a small jump off the route just before the stop does not lose the arrival', () => {
     const ride = createWaitingRide({ intervalS: 15 }).driveTo(1800);
     ride.sendFix({ ...createCoordinate(1800, 330), accuracyM: 30 });
     ride.x = 2000;
     expect(ride.standFor(15).status.instructionKind).toBe('arrived');
   });
 
-  test('a wrong first fix does not block the ride', () => {
+  it('a wrong first fix does not block the ride', () => {
     const ride = new TestRide().sendFix({ lat: 50, lon: -100 }).standFor(45).driveTo(2000).standFor(5);
     expect(ride.alertKinds).toEqual(FULL_RIDE_KINDS);
   });
 
-  test('a wrong first fix yields to two fixes that agree', () => {
+  it('a wrong first fix yields to two fixes that agree', () => {
     expect(new TestRide().sendFix(createCoordinate(3000)).standFor(10).status.phase).toBe('waiting');
   });
 });
 
 describe('unknown speed', () => {
-  test.each([
+  it.each([
     [null, 1],
     [null, 15],
     [-1, 5],
@@ -85,13 +85,13 @@ describe('unknown speed', () => {
     expect(ride.standFor(30).driveTo(2000).standFor(30).alertKinds).toEqual(FULL_RIDE_KINDS);
   });
 
-  test.each([1, 5, 15])('for a standing bus only, at %i s, still gives each alert', (intervalS) => {
+  it.each([1, 5, 15])('for a standing bus only, at %i s, still gives each alert', (intervalS) => {
     const ride = new TestRide({ intervalS });
     for (const x of [1500, 2000]) ride.standFor(30, { speedMps: null }).driveTo(x);
     expect(ride.standFor(30, { speedMps: null }).alertKinds).toEqual(FULL_RIDE_KINDS);
   });
 
-  test.each([
+  it.each([
     ['for a standing bus only', {}],
     ['for every fix', { speedMps: null }],
   ])('%s does not make a jump a missed stop', (_, fixOverrides) => {
@@ -102,7 +102,7 @@ describe('unknown speed', () => {
     expect(ride.standFor(30, { speedMps: null }).alertKinds).toEqual(FULL_RIDE_KINDS);
   });
 
-  test('drift during a walk is not a missed stop', () => {
+  it('drift during a walk is not a missed stop', () => {
     const ride = createArrivedRide();
     ride.fixOverrides = { speedMps: null, accuracyM: 15 };
     ride.walkTo(2070).sendFix(createCoordinate(2115));
@@ -111,7 +111,7 @@ describe('unknown speed', () => {
 });
 
 describe('gaps and late fixes', () => {
-  test.each([
+  it.each([
     [1700, ['ringBell']],
     [1950, ['alight']],
     [2300, ['missedStop']],
@@ -121,7 +121,7 @@ describe('gaps and late fixes', () => {
     expect(ride.alertKinds.slice(2)).toEqual(expectedKinds);
   });
 
-  test('three minutes of fixes delivered after a later tick and action keep their alerts and times', () => {
+  it('three minutes of fixes delivered after a later tick and action keep their alerts and times', () => {
     const liveRide = createWaitingRide().driveTo(1800);
     const lateRide = new TestRide().sendTick(210).performAction('confirmOffBus');
     liveRide.inputs.forEach((input) => lateRide.sendInput(input));

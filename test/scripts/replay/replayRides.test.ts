@@ -22,26 +22,26 @@ function runReplay(input) {
   return spawnSync('npm', ['run', '-s', 'replay'], { input, encoding: 'utf8' });
 }
 
-test("replayRide returns the engine's alerts", () => {
+it("replayRide returns the engine's alerts", () => {
   expect(replayRide(createLine())).toContainEqual({ kind: 'ringBell', timeMs: 185_000 });
 });
 
-test('replayRide starts aboard with initialState onBoard', () => {
+it('replayRide starts aboard with initialState onBoard', () => {
   expect(replayRide(createLine({ initialState: 'onBoard', fixes: [] }))).toEqual([
     { kind: 'boarded', timeMs: 0 },
   ]);
 });
 
-test('replayRide names an invalid field', () => {
+it('replayRide names an invalid field', () => {
   expect(() => replayRide(createLine({ warnStops: 4 }))).toThrow('warnStops');
 });
 
-test('the command writes one line per ride, whatever the line endings', () => {
+it('the command writes one line per ride, whatever the line endings', () => {
   const { stdout } = runReplay(`\uFEFF${createLine()}\r\n\r\n${createLine()}`);
   expect(stdout).toBe(`${JSON.stringify({ alerts: replayRide(createLine()) })}\n`.repeat(2));
 });
 
-test('the command fails with the number of a bad line', () => {
+it('the command fails with the number of a bad line', () => {
   expect(runReplay(`${createLine()}\nnot json\n`)).toMatchObject({
     status: 1,
     stderr: expect.stringContaining('Invalid ride on line 2'),
