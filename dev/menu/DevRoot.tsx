@@ -8,8 +8,6 @@ import type { DevEnvironment } from '../createDevEnvironment';
 import { applyViewFaults } from '../services/applyViewFaults';
 import { DevBar } from './DevBar';
 
-const PHONE_MAX_WIDTH = 440;
-
 const isMenuHidden =
   Platform.OS === 'web' && new URLSearchParams(window.location.search).get('devMenu') === 'hidden';
 
@@ -28,7 +26,7 @@ export function DevRoot({ environmentPromise }: DevRootProps) {
   );
 
   return (
-    <SafeAreaProvider style={styles.phone}>
+    <SafeAreaProvider>
       {!isMenuHidden && <DevBar environment={environment} />}
       <View style={styles.app}>
         {/* Nothing in the app subscribes to these switches, so a change remounts it. */}
@@ -39,7 +37,5 @@ export function DevRoot({ environmentPromise }: DevRootProps) {
 }
 
 const styles = StyleSheet.create({
-  // Keeps a phone's proportions in a desktop browser.
-  phone: { marginHorizontal: 'auto', width: '100%', maxWidth: PHONE_MAX_WIDTH },
   app: { flex: 1, overflow: 'hidden' },
 });

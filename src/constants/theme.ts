@@ -58,6 +58,9 @@ export const shadows = {
   panel: '0 4px 8px rgba(4, 3, 15, 0.08)',
 } as const;
 
+/** A large phone's width. On a tablet or an unfolded phone, the app is a centered column. */
+export const MAX_CONTENT_WIDTH = 480;
+
 /** Minimum heights. */
 export const targetSizes = { minimum: 48, field: 54, rider: 64 } as const;
 

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { DialogHost } from '../components/Common/DialogHost';
 import { HelpHost } from '../components/Help/HelpHost';
 import { RecoveryView } from '../components/Recovery/RecoveryView';
+import { MAX_CONTENT_WIDTH } from '../constants/theme';
 import { useHasRide } from '../hooks/useAppData';
 import { useAppStartup } from '../hooks/useAppStartup';
 import { useContainer } from '../hooks/useContainer';
@@ -34,7 +35,7 @@ export function AppShell() {
 
   if (!hasStarted) return null;
   return (
-    <View style={styles.fill} onTouchStart={pin.recordActivity}>
+    <View style={styles.column} onTouchStart={pin.recordActivity}>
       {/* Unless `collapsable` is false, toggling `aria-hidden` re-parents the native stack on Android. */}
       <View collapsable={false} style={styles.fill} aria-hidden={isHelpOpen}>
         <ErrorBoundary
@@ -52,5 +53,6 @@ export function AppShell() {
 }
 
 const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   fill: { flex: 1 },
 });

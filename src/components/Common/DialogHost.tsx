@@ -2,15 +2,13 @@ import { useEffect } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, MAX_CONTENT_WIDTH, radii, spacing } from '../../constants/theme';
 import { closeDialog, useDialogStore } from '../../stores/dialogStore';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { PressGuardOverlay } from './PressGuardOverlay';
 import { ScrollContent } from './ScrollContent';
-
-const DIALOG_MAX_WIDTH = 440;
 
 /** Shows the dialog that `requestConfirmation` or `showMessage` opened. */
 export function DialogHost() {
@@ -67,7 +65,7 @@ const styles = StyleSheet.create({
   card: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: DIALOG_MAX_WIDTH,
+    maxWidth: MAX_CONTENT_WIDTH,
     padding: spacing.xl,
     borderRadius: radii.sheet,
   },

@@ -4,6 +4,7 @@ import { borderWidths, colors, radii, spacing } from '../../constants/theme';
 import { FIXED_BAR_MAX_TEXT_SCALE } from '../../constants/typography';
 import type { DriverRequest } from '../../controllers/Help/getDriverRequest';
 import { formatPhone } from '../../controllers/Helpers/phoneNumbers';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { Helper } from '../../types/records';
 import { AppText } from '../Common/AppText';
@@ -26,7 +27,8 @@ type DriverCardProps = {
 };
 
 export function DriverCard({ request: { text, stop }, note, helper, size = 'fullScreen' }: DriverCardProps) {
-  const { width, height } = useWindowDimensions();
+  const width = useContentWidth();
+  const { height } = useWindowDimensions();
   const maxScale = useIsCompactLayout() ? 1 : FIXED_BAR_MAX_TEXT_SCALE;
   const { maxFontSize, lineHeightRatio } = REQUEST_TEXT;
   const fontSize = fitFontSize(stop ? `${text} ${stop.name}` : text, {

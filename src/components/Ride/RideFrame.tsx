@@ -9,6 +9,7 @@ import { FIXED_BAR_MAX_TEXT_SCALE } from '../../constants/typography';
 import { useMeasuredSize } from '../../hooks/Ride/useMeasuredSize';
 import { useRideView } from '../../hooks/Ride/useRideView';
 import { StepAreaContext } from '../../hooks/Ride/useStepArea';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { AppText } from '../Common/AppText';
 import { PillButton } from '../Common/PillButton';
@@ -37,7 +38,8 @@ export function RideFrame({
   children,
 }: RideFrameProps) {
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const width = useContentWidth();
+  const { height } = useWindowDimensions();
   const isCompact = useIsCompactLayout();
   const tripName = useRideView(({ trip }) => trip.name);
   const kind = useRideView(({ status }) => status.instructionKind);
