@@ -3,7 +3,7 @@ import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { pictureColors as paint } from '../../constants/pictureColors';
 import { colors } from '../../constants/theme';
 
-export type PictureSubject = 'destination' | 'stop' | 'landmark';
+export type PictureSubject = 'destination' | 'home' | 'stop' | 'landmark';
 
 // Symbols, not likenesses: a rider must not look out for a building that is not there.
 const SUBJECTS = {
@@ -12,6 +12,12 @@ const SUBJECTS = {
       <Ellipse cx={180} cy={168} rx={30} ry={7} fill={paint.darkFoliage} />
       <Path d="M180 168c-22-34-44-56-44-84a44 44 0 0 1 88 0c0 28-22 50-44 84z" fill={colors.brand} />
       <Circle cx={180} cy={84} r={18} fill={paint.cloud} />
+    </G>
+  ),
+  home: (
+    <G>
+      <Circle cx={180} cy={96} r={56} fill={colors.brand} />
+      <Path d="M180 62l36 32h-10v32h-18v-20h-16v20h-18v-32h-10z" fill={paint.cloud} />
     </G>
   ),
   stop: (

@@ -14,10 +14,11 @@ type TripCoverProps = { trip: SavedTrip };
 
 /** Large text goes below the photo, because a rider who cannot read knows the trip by its photo. */
 export function TripCover({ trip }: TripCoverProps) {
+  const subject = trip.outboundTripId === null ? 'destination' : 'home';
   if (useIsCompactLayout()) {
     return (
       <View>
-        <Photo photoFile={trip.destinationPhotoFile} subject="destination" style={styles.compactPhoto} />
+        <Photo photoFile={trip.destinationPhotoFile} subject={subject} style={styles.compactPhoto} />
         <AppText role="heading" variant="heading" style={styles.compactName}>
           {trip.name}
         </AppText>
@@ -27,7 +28,7 @@ export function TripCover({ trip }: TripCoverProps) {
 
   return (
     <View style={styles.cover}>
-      <Photo photoFile={trip.destinationPhotoFile} subject="destination" style={StyleSheet.absoluteFill} />
+      <Photo photoFile={trip.destinationPhotoFile} subject={subject} style={StyleSheet.absoluteFill} />
       <LinearGradient colors={gradients.photoShade} style={styles.shadeEdge} />
       <AppText role="heading" variant="title" color={colors.white} style={styles.name}>
         {trip.name}

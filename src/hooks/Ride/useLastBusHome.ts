@@ -6,6 +6,8 @@ import { useSchedule, useTrips } from '../useAppData';
 import { useNowMs } from '../useNowMs';
 import { useRideView } from './useRideView';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Says when the last bus home leaves. Null without a usable return trip or timetable. */
 export function useLastBusHome(): string | null {
   const schedule = useSchedule();
@@ -18,7 +20,7 @@ export function useLastBusHome(): string | null {
   const departure = getLastLegDeparture(schedule, returnTrip, nowMs);
   if (!departure) return 'There are no more buses home today. Press Help.';
   const timeMs = getDepartureTimeMs(departure);
-  const clockTime = formatClockTime(schedule, timeMs);
+  const clockTime = formatClockTime(schedule, timeMs).replace(' ', NO_BREAK_SPACE);
   const isAfterMidnight = formatDayName(schedule, timeMs, nowMs) !== null;
   return `The last bus home leaves ${isAfterMidnight ? 'after midnight, ' : ''}at ${clockTime}.`;
 }
