@@ -1,12 +1,12 @@
 import { useRideView } from '../../hooks/Ride/useRideView';
-import { PlacePanel } from './PlacePanel';
+import { StopPhotoPanel } from './StopPhotoPanel';
 
 type AlightStopPanelProps = { hasThumbnail?: boolean };
 
 export function AlightStopPanel({ hasThumbnail }: AlightStopPanelProps) {
   const { alightStop, alightStopPhotoFile, destinationPhotoFile } = useRideView(({ trip }) => trip);
   return (
-    <PlacePanel
+    <StopPhotoPanel
       photoFile={alightStopPhotoFile ?? destinationPhotoFile}
       caption="Your stop"
       text={alightStop.name}

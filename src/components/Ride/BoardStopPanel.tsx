@@ -1,6 +1,6 @@
 import { formatDistance } from '../../controllers/Transit/formatTransit';
 import { useRideView } from '../../hooks/Ride/useRideView';
-import { PlacePanel } from './PlacePanel';
+import { StopPhotoPanel } from './StopPhotoPanel';
 
 export function BoardStopPanel() {
   const { boardStop, boardStopPhotoFile } = useRideView(({ trip }) => trip);
@@ -10,7 +10,7 @@ export function BoardStopPanel() {
   );
 
   return (
-    <PlacePanel
+    <StopPhotoPanel
       photoFile={boardStopPhotoFile}
       caption={distance ? 'Your stop is' : 'Look for'}
       text={distance ? `${distance} away` : `Stop ${boardStop.code}`}

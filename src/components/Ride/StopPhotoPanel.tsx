@@ -7,10 +7,15 @@ import { Photo } from '../Common/Photo';
 
 const PHOTO_HEIGHT = 130;
 
-type PlacePanelProps = { photoFile: string | null; caption: string; text: string; hasThumbnail?: boolean };
+type StopPhotoPanelProps = {
+  photoFile: string | null;
+  caption: string;
+  text: string;
+  hasThumbnail?: boolean;
+};
 
 /** A stop's photo with one line about it. The photo becomes a thumbnail where height is short. */
-export function PlacePanel({ photoFile, caption, text, hasThumbnail = false }: PlacePanelProps) {
+export function StopPhotoPanel({ photoFile, caption, text, hasThumbnail = false }: StopPhotoPanelProps) {
   const { isDense } = useStepArea();
   const isRow = isDense || hasThumbnail;
 
