@@ -84,7 +84,7 @@ test('wait after the last bus of the schedule', async ({ app, page }) => {
 
 test('last bus home', async ({ app, page }) => {
   await app.playRideUntil('offBus');
-  await page.getByText(/^The last bus home leaves at/).scrollIntoViewIfNeeded();
+  await page.getByText(/^The last bus home leaves after midnight/).scrollIntoViewIfNeeded();
   await captureStep(app, page, 'ride-last-bus-home');
 });
 

@@ -223,6 +223,9 @@ export const INSTRUCTIONS = {
   },
 } as const satisfies Record<InstructionKind, Instruction>;
 
+/** The rider must follow these at once, so nothing may cover them or compete with them. */
+export const URGENT_KINDS: InstructionKind[] = ['ringBell', 'getOff', 'arrived', 'missedStop'];
+
 /** The warnings that raise an alert. The others appear on the Ride screen only. */
 export const WARNING_ALERT_TEXTS: Partial<Record<RideWarning, InstructionText>> = {
   locationOff: createText(LOCATION_PROBLEMS.locationOff.title, 'Open NextBell to turn it on.'),

@@ -5,9 +5,9 @@ import type { LayoutChangeEvent } from 'react-native';
 export function useMeasuredSize(initialSize = { width: 0, height: 0 }) {
   const [size, setSize] = useState(initialSize);
 
-  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     setSize({ width: layout.width, height: layout.height });
   }
 
-  return { size, onLayout };
+  return { size, onLayout: handleLayout };
 }

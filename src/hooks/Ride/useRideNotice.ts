@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { URGENT_KINDS } from '../../constants/instructions';
 import { LOCATION_PROBLEMS } from '../../constants/locationProblems';
 import { resolveLocationProblem } from '../../controllers/Location/locationAccess';
 import type { IconName } from '../../types/icon';
-import type { InstructionKind } from '../../types/ride';
 import type { RideView, RideWarning } from '../../types/rideControllers';
 import { runIgnoringErrors } from '../../utils/async';
 import { useContainer } from '../useContainer';
@@ -46,8 +46,6 @@ const NOTICES: Record<NoticeKind, NoticeContent> = {
   },
   weakSignal: { icon: 'locate', message: 'Finding your place… Ask the driver when to get off.' },
 };
-
-const URGENT_KINDS: InstructionKind[] = ['ringBell', 'getOff', 'arrived', 'missedStop'];
 
 /** An urgent instruction hides every warning, except one that explains why fixes have stopped. */
 function selectNoticeKind({ status, warnings }: RideView, dismissedKinds: NoticeKind[]): NoticeKind | null {
