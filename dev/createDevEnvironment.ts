@@ -54,7 +54,7 @@ export async function createDevEnvironment(baseServices: BaseServices) {
 
   // The stored ride is restored first, so that a reload does not end its simulation.
   const { ride } = container;
-  await ride.restoreRide();
+  await ride.resumeRide();
   simulator.followRide(ride.store.getState().view);
   ride.store.subscribe(({ view }) => simulator.followRide(view));
 

@@ -62,7 +62,7 @@ export function createDevControls(
     // The ride engine ignores fixes that are older than the last one.
     if (timeMs < clock.getNowMs()) await ride.closeRide();
     clock.setTime(timeMs, isFixed);
-    await ride.refreshDeviceStatus();
+    await ride.resumeRide();
   }
 
   async function clearAppStorage(): Promise<void> {
@@ -78,7 +78,7 @@ export function createDevControls(
     getSwitches: () => getSwitches(store),
     async setSwitches(changes) {
       updateSwitches(store, changes);
-      await ride.refreshDeviceStatus();
+      await ride.resumeRide();
     },
     async loadSamples({ useLongestNames = false } = {}) {
       await clearAppStorage();

@@ -49,7 +49,7 @@ export function createRidePlayer(
 
   async function playRideUntil(instructionKind: InstructionKind): Promise<void> {
     // Waits for a ride that is still starting.
-    await ride.refreshDeviceStatus();
+    await ride.resumeRide();
     let needsFirstStep = ride.getLastFix() === null;
     while (needsFirstStep || getInstructionKind() !== instructionKind) {
       const routeFile = simulator.getRouteFile();
@@ -58,7 +58,7 @@ export function createRidePlayer(
         throw new Error(`The route file ended at "${getInstructionKind()}" without "${instructionKind}".`);
       }
       // Without a fix, only the app's one-second timer would notice the step.
-      if (!(await playStep(routeFile))) await ride.refreshDeviceStatus();
+      if (!(await playStep(routeFile))) await ride.resumeRide();
       needsFirstStep = false;
     }
   }

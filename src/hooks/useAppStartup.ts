@@ -12,17 +12,14 @@ export function useAppStartup() {
 
   const loadApp = useCallback(async () => {
     await data.loadData();
-    await runIgnoringErrors(() => ride.restoreRide());
+    await runIgnoringErrors(() => ride.resumeRide());
   }, [data, ride]);
 
   useEffect(() => {
     if (!isAppActive) return;
     pin.checkIdleTimeout();
-    void loadApp().then(() => {
-      setHasStarted(true);
-      return runIgnoringErrors(() => ride.refreshDeviceStatus());
-    });
-  }, [isAppActive, loadApp, pin, ride]);
+    void loadApp().then(() => setHasStarted(true));
+  }, [isAppActive, loadApp, pin]);
 
   return { hasStarted, loadApp };
 }

@@ -41,8 +41,11 @@ export type RideView = {
 export type RideController = {
   /** After `offBus` or `stayHere`, tracking has stopped but `view` stays until `closeRide`. */
   store: ReadonlyStore<{ view: RideView | null }>;
-  /** Resumes the stored ride, or closes it if it was abandoned. Safe to call repeatedly. */
-  restoreRide(): Promise<void>;
+  /**
+   * Restores the stored ride or closes an abandoned one, checks permissions and the battery, and restarts
+   * tracking. Call it at start-up and on return to the foreground.
+   */
+  resumeRide(): Promise<void>;
   /** Rejects when the trip no longer matches the schedule. Does nothing during a ride. */
   startRide(trip: SavedTrip): Promise<void>;
   /** Restores the ride first, so it works after process death. It never rejects. */
@@ -55,8 +58,6 @@ export type RideController = {
   /** Stops the ride without logging it. */
   discardRide(): Promise<void>;
   repeatInstruction(): Promise<void>;
-  /** Checks permissions and the battery again, and resumes tracking. Call it on return to the foreground. */
-  refreshDeviceStatus(): Promise<void>;
   /** Does nothing outside a ride. */
   recordEvent(event: RideEventData): Promise<void>;
   getLastFix(): Fix | null;

@@ -130,8 +130,7 @@ export function createRideController(
   return {
     store,
     startRide,
-    restoreRide: resumeRide,
-    refreshDeviceStatus: resumeRide,
+    resumeRide,
     processFixes: (fixes) =>
       runIgnoringErrors(() => runOnSession((current) => current?.processFixes(fixes) ?? stopStrayTracking())),
     performAction: (action) => runOnSession((current) => current?.performAction(action)),

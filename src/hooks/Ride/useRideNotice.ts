@@ -70,7 +70,7 @@ export function useRideNotice() {
       return;
     }
     if (remedy === 'enableLocation') await runIgnoringErrors(() => resolveLocationProblem(services));
-    await runIgnoringErrors(() => ride.refreshDeviceStatus());
+    await runIgnoringErrors(() => ride.resumeRide());
   };
 
   return { icon, message, action: remedy && { label: REMEDY_LABELS[remedy], onPress: applyRemedy } };

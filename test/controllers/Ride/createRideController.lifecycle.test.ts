@@ -86,7 +86,7 @@ describe('storage', () => {
     harness.storage.shouldFailWrites = false;
     await harness.driveToDistance(200);
     harness.restartProcess();
-    await harness.app.ride.restoreRide();
+    await harness.app.ride.resumeRide();
     expect(harness.getInstructionKind()).toBe('stayOnBus');
   });
 });
@@ -108,7 +108,7 @@ describe('after process death', () => {
     await harness.driveToBell();
     harness.storage.items = itemsAtBell;
     harness.restartProcess();
-    await harness.app.ride.restoreRide();
+    await harness.app.ride.resumeRide();
     await harness.playStationaryFixes(10);
     expect(harness.countAlerts(BELL)).toBe(1);
   });
@@ -117,7 +117,7 @@ describe('after process death', () => {
     const harness = await createBoardedHarness();
     harness.restartProcess();
     harness.locationSource.isTracking = false;
-    await harness.app.ride.restoreRide();
+    await harness.app.ride.resumeRide();
     expect(harness.locationSource.isTracking).toBe(true);
   });
 
@@ -183,7 +183,7 @@ describe('an abandoned ride', () => {
     const abandonedAtMs = Date.now();
     harness.restartProcess();
     jest.setSystemTime(abandonedAtMs + 5 * HOUR_MS);
-    await harness.app.ride.restoreRide();
+    await harness.app.ride.resumeRide();
     const [{ endedAt }] = await harness.app.rideLogs.loadRideLogs();
     expect(abandonedAtMs - Date.parse(endedAt)).toBeGreaterThanOrEqual(0);
   });

@@ -80,7 +80,7 @@ describe('the ride log', () => {
     jest.spyOn(harness.app.rideLogs, 'saveRideLog').mockRejectedValue(new Error('Injected failure.'));
     await harness.app.ride.closeRide();
     harness.restartProcess();
-    await harness.app.ride.restoreRide();
+    await harness.app.ride.resumeRide();
     return harness;
   }
 
@@ -109,7 +109,7 @@ describe('the ride log', () => {
     harness.storage.shouldFailWrites = true;
     await harness.app.ride.closeRide();
     harness.restartProcess();
-    await harness.app.ride.restoreRide();
+    await harness.app.ride.resumeRide();
     expect(harness.getView()).toBeNull();
   });
 });

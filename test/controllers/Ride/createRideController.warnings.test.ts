@@ -103,7 +103,7 @@ describe('warnings', () => {
     harness.locationSource.access.areServicesEnabled = false;
     await harness.app.ride.startRide(harness.trip);
     harness.locationSource.access.areServicesEnabled = true;
-    await harness.app.ride.refreshDeviceStatus();
+    await harness.app.ride.resumeRide();
     expect(harness.getView().warnings).toEqual([]);
   });
 });
