@@ -2,16 +2,10 @@ import { Image } from 'expo-image';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { targetSizes } from '../../src/constants/theme';
+import { PIN_IMAGES } from '../../src/services/mapPinImages';
 import { PIN_HEIGHTS } from '../../src/services/mapPinSizes';
 import type { MapMarker } from '../../src/types/services';
 import type { ScreenPoint } from './mapCamera';
-
-const PIN_IMAGES: Record<MapMarker['kind'], number> = {
-  stop: require('../../assets/map/stop.png'),
-  selectedStop: require('../../assets/map/selected_stop.png'),
-  destination: require('../../assets/map/destination.png'),
-  checkpoint: require('../../assets/map/checkpoint.png'),
-};
 
 type MapPinProps = { marker: MapMarker; point: ScreenPoint; onPress?(markerId: string): void };
 

@@ -1,3 +1,4 @@
+import { NEARBY_RADIUS_M } from '../../src/controllers/Stops/findNearbyStops';
 import type { Coordinate } from '../../src/types/geo';
 import type { Pattern, Schedule, Stop } from '../../src/types/transit';
 import { getDestination } from '../simulation/geometry';
@@ -5,7 +6,6 @@ import { getDestination } from '../simulation/geometry';
 const FEED_RADIUS_M = 100_000;
 const WALK_DISTANCE_M = 120;
 const WALK_BEARING = 50;
-const NEARBY_RADIUS_M = 500;
 const OUTSIDE_CITY_DISTANCE_M = 300_000;
 
 function listStops(schedule: Schedule): Stop[] {

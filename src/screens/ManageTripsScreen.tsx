@@ -7,6 +7,7 @@ import { contentStyles, ScrollContent } from '../components/Common/ScrollContent
 import { StateCard } from '../components/Common/StateCard';
 import { ManagedTripCard } from '../components/ManageTrips/ManagedTripCard';
 import { FooterButton } from '../components/Common/FooterButton';
+import { findReturnTrip } from '../controllers/Trips/findReturnTrip';
 import { useTrips } from '../hooks/useAppData';
 import { useContainer } from '../hooks/useContainer';
 import { useSaveAction } from '../hooks/useSaveAction';
@@ -22,11 +23,10 @@ export function ManageTripsScreen({ navigation }: ScreenProps<'ManageTrips'>) {
   const trips = useTrips();
   const { runSave } = useSaveAction(DELETE_FAILURE);
 
-  const findReturnTrip = (trip: SavedTrip) => trips.find(({ outboundTripId }) => outboundTripId === trip.id);
   const addTrip = () => navigation.navigate('TripEditor', {});
 
   async function deleteTrip(trip: SavedTrip) {
-    const returnTripNote = findReturnTrip(trip) ? ' Its trip home stays.' : '';
+    const returnTripNote = findReturnTrip(trips, trip.id) ? ' Its trip home stays.' : '';
     const isConfirmed = await requestConfirmation({
       title: `Delete ${trip.name}?`,
       message: `Its checkpoints and photos are deleted too. This cannot be undone.${returnTripNote}`,
@@ -64,7 +64,7 @@ export function ManageTripsScreen({ navigation }: ScreenProps<'ManageTrips'>) {
         renderItem={({ item: trip }) => (
           <ManagedTripCard
             trip={trip}
-            canAddReturnTrip={trip.outboundTripId === null && !findReturnTrip(trip)}
+            canAddReturnTrip={trip.outboundTripId === null && !findReturnTrip(trips, trip.id)}
             onEdit={() => navigation.navigate('TripEditor', { tripId: trip.id })}
             onDelete={() => deleteTrip(trip)}
             onAddReturnTrip={() => navigation.navigate('TripEditor', { outboundTripId: trip.id })}

@@ -1,15 +1,9 @@
 import { Marker } from 'react-native-maps';
 
 import type { MapMarker } from '../types/services';
+import { PIN_IMAGES } from './mapPinImages';
 import { PIN_HEIGHTS } from './mapPinSizes';
 import { toLatLng } from './mapRegion';
-
-const PIN_IMAGES: Record<MapMarker['kind'], number> = {
-  stop: require('../../assets/map/stop.png'),
-  selectedStop: require('../../assets/map/selected_stop.png'),
-  destination: require('../../assets/map/destination.png'),
-  checkpoint: require('../../assets/map/checkpoint.png'),
-};
 
 type DeviceMapPinProps = { marker: MapMarker; onPress?(markerId: string): void };
 

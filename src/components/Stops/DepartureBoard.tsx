@@ -1,7 +1,8 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import { getDepartureKey, selectBoardDepartures } from '../../controllers/Stops/departureBoard';
+import { selectBoardDepartures } from '../../controllers/Stops/departureBoard';
+import { getDepartureKey } from '../../controllers/Transit/tripRef';
 import { describeDeparture, describeNoDepartures } from '../../controllers/Stops/describeDeparture';
 import { useBoardClock } from '../../hooks/Stops/useBoardClock';
 import { useFeedSnapshot } from '../../hooks/Stops/useFeedSnapshot';

@@ -1,12 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { borderWidths, colors, spacing } from '../../constants/theme';
-import {
-  getDepartureKey,
-  selectNextDepartures,
-  type FeedSnapshot,
-} from '../../controllers/Stops/departureBoard';
+import { selectNextDepartures, type FeedSnapshot } from '../../controllers/Stops/departureBoard';
 import { describeDeparture, describeNoDepartures } from '../../controllers/Stops/describeDeparture';
+import { getDepartureKey } from '../../controllers/Transit/tripRef';
 import { useBoardClock } from '../../hooks/Stops/useBoardClock';
 import { useSchedule } from '../../hooks/useAppData';
 import type { NearbyStop } from '../../types/transit';

@@ -16,7 +16,7 @@ import { TextField } from '../Common/TextField';
 import { MapSelection } from './MapSelection';
 import { FooterButton } from '../Common/FooterButton';
 import { StopChoice } from './StopChoice';
-import { StopMap } from './StopMap';
+import { StopPickerMap } from './StopPickerMap';
 
 const MODES = [
   { value: 'search', label: 'Search' },
@@ -64,7 +64,7 @@ export function BoardStopStep({ header, notice, boardStop, originStop, onConfirm
     return (
       <Screen header={header} footer={footer}>
         <View style={styles.mapControls}>{modeControl}</View>
-        <StopMap
+        <StopPickerMap
           suggestedStops={stops}
           selectedStop={selectedStop}
           phonePosition={phonePosition}

@@ -12,6 +12,7 @@ import { getDepartureTimeMs } from '../Transit/formatTransit';
 import { getScheduleValidity } from '../Transit/scheduleValidity';
 import { doesLegMatchSchedule, getLegDurationMs, getNextLegDeparture } from '../Transit/tripLegs';
 import { getServiceDate } from '../Transit/tripRef';
+import { findReturnTrip } from '../Trips/findReturnTrip';
 
 export function createReadinessController(services: AppServices, trips: TripController): ReadinessController {
   const { schedule, clock, locationSource, battery } = services;
@@ -28,7 +29,7 @@ export function createReadinessController(services: AppServices, trips: TripCont
 
   /** True unless the saved return trip has no bus left on the service day of `departure`. */
   function hasBusHome(trip: SavedTrip, departure: Departure): boolean {
-    const returnTrip = trips.store.getState().trips.find(({ outboundTripId }) => outboundTripId === trip.id);
+    const returnTrip = findReturnTrip(trips.store.getState().trips, trip.id);
     if (!returnTrip) return true;
     const arrivalMs = getDepartureTimeMs(departure) + getLegDurationMs(schedule, trip);
     const busHome = getNextLegDeparture(schedule, returnTrip, arrivalMs);

@@ -8,14 +8,10 @@ import {
 import type { Departure, Schedule, TripLeg } from '../../types/transit';
 import { compareDepartures, getDepartureTimeMs } from '../Transit/formatTransit';
 import { findLegPatterns, getLastLegDeparture, getLegDepartures } from '../Transit/tripLegs';
+import { getDepartureKey } from '../Transit/tripRef';
 
 /** Live departures by `getDepartureKey`. Null marks a bus that has left early or is canceled. */
 export type Predictions = ReadonlyMap<string, Departure | null>;
-
-/** A loop can serve one stop twice under the same `tripRef`. */
-function getDepartureKey({ tripRef, scheduledAt }: Departure): string {
-  return `${tripRef} ${scheduledAt}`;
-}
 
 /** The sign on the leg's most frequent pattern. It needs no valid timetable. */
 export function getUsualHeadsign(schedule: Schedule, leg: TripLeg): string {

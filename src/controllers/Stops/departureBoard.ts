@@ -3,6 +3,7 @@ import type { Departure, Schedule } from '../../types/transit';
 import { MINUTE_MS } from '../../utils/time';
 import { compareDepartures, getDepartureTimeMs } from '../Transit/formatTransit';
 import { loadDepartures } from '../Transit/loadDepartures';
+import { getDepartureKey } from '../Transit/tripRef';
 
 const NEXT_DEPARTURE_COUNT = 3;
 // After a missed refresh, a prediction is no longer live.
@@ -31,11 +32,6 @@ export async function loadFeedSnapshot(
     departuresByStopId: new Map(results.map(({ stopId, departures }) => [stopId, departures])),
     isLiveDataMissing: results.some(({ isLiveDataMissing }) => isLiveDataMissing),
   };
-}
-
-/** A loop's bus can leave a stop twice on one trip, so `tripRef` alone is not unique. */
-export function getDepartureKey({ tripRef, scheduledAt }: Departure): string {
-  return `${tripRef} ${scheduledAt}`;
 }
 
 /** The departures of the coming window, then at least `NEXT_DEPARTURE_COUNT` more if the schedule has them. */

@@ -1,3 +1,5 @@
+import type { Departure } from '../../types/transit';
+
 const SEPARATOR = '@';
 
 /** A GTFS trip runs on many days, so a reference to one vehicle run needs the service date too. */
@@ -8,4 +10,9 @@ export function createTripRef(tripId: string, serviceDate: string): string {
 /** Returns `yyyy-MM-dd`. */
 export function getServiceDate(tripRef: string): string {
   return tripRef.slice(tripRef.lastIndexOf(SEPARATOR) + 1);
+}
+
+/** A loop's bus can leave a stop twice on one trip, so `tripRef` alone is not unique. */
+export function getDepartureKey({ tripRef, scheduledAt }: Departure): string {
+  return `${tripRef} ${scheduledAt}`;
 }

@@ -1,6 +1,7 @@
 import { formatClockTime, formatDayName, getDepartureTimeMs } from '../../controllers/Transit/formatTransit';
 import { getScheduleValidity } from '../../controllers/Transit/scheduleValidity';
 import { doesLegMatchSchedule, getLastLegDeparture } from '../../controllers/Transit/tripLegs';
+import { findReturnTrip } from '../../controllers/Trips/findReturnTrip';
 import { MINUTE_MS } from '../../utils/time';
 import { useSchedule, useTrips } from '../useAppData';
 import { useNowMs } from '../useNowMs';
@@ -13,7 +14,7 @@ export function useLastBusHome(): string | null {
   const schedule = useSchedule();
   const nowMs = useNowMs(MINUTE_MS);
   const tripId = useRideView(({ trip }) => trip.id);
-  const returnTrip = useTrips().find(({ outboundTripId }) => outboundTripId === tripId);
+  const returnTrip = findReturnTrip(useTrips(), tripId);
   if (!returnTrip || !doesLegMatchSchedule(schedule, returnTrip)) return null;
   if (getScheduleValidity(schedule, nowMs) === 'expired') return null;
 

@@ -11,7 +11,7 @@ import { MapPanel } from '../Common/MapPanel';
 /** Few enough that the pins of stops facing each other do not overlap. */
 const FOCUSED_STOP_COUNT = 4;
 
-type StopMapProps = {
+type StopPickerMapProps = {
   /** The map opens on the first of these, or on the city's center if there are none. */
   suggestedStops: Stop[];
   selectedStop: Stop | null;
@@ -19,7 +19,7 @@ type StopMapProps = {
   onSelect(stop: Stop): void;
 };
 
-export function StopMap({ suggestedStops, selectedStop, phonePosition, onSelect }: StopMapProps) {
+export function StopPickerMap({ suggestedStops, selectedStop, phonePosition, onSelect }: StopPickerMapProps) {
   const schedule = useSchedule();
   const [movedCenter, setMovedCenter] = useState<Coordinate | null>(null);
   const cityCenter = schedule.getInfo().center;
